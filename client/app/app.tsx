@@ -1,0 +1,50 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { GestureRoot } from '@/components/gesture-root';
+import { watchConnectivity } from '@/services/device/connectivity';
+import { loadFonts } from '@/services/device/fonts';
+import { type AppStore, openStore } from '@/services/store/store';
+
+import { Shell } from './shell';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Holds the splash screen until the fonts and the saved state are in. */
+export function App(): ReactElement | null {
+  const [store, setStore] = useState<AppStore | null>(null);
+
+  useEffect(() => {
+    void Promise.all([openStore(), loadFonts()]).then(([opened]) =>
+      setStore(opened),
+    );
+  }, []);
+
+  useEffect(() => {
+    if (!store) return;
+    SplashScreen.hide();
+    return watchConnectivity(store);
+  }, [store]);
+
+  return (
+    store && (
+      <GestureRoot style={styles.app}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <Provider store={store}>
+            <Shell />
+          </Provider>
+        </SafeAreaProvider>
+      </GestureRoot>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+});

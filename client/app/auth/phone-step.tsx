@@ -1,0 +1,58 @@
+import { codeRequest } from '@venue-booking/core/schemas';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { FormFailure, FormTextField } from '@/components/form-fields';
+import { useLanguage } from '@/hooks/use-language';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+
+import { StepFrame } from './step-frame';
+
+interface PhoneStepProps {
+  why: string;
+  initialPhone: string;
+  onSubmit(phone: string): Promise<void>;
+  onBack?: () => void;
+}
+
+export function PhoneStep({
+  why,
+  initialPhone,
+  onSubmit,
+  onBack,
+}: PhoneStepProps): ReactElement {
+  const { t } = useLanguage();
+  const form = useSchemaForm(codeRequest, { phone: initialPhone });
+  const handleSubmit = form.submit(({ phone }) => onSubmit(phone));
+
+  return (
+    <StepFrame
+      icon="smartphone"
+      title={t('auth.title')}
+      lead={why}
+      onBack={onBack}
+    >
+      <FormTextField
+        control={form.control}
+        name="phone"
+        label={t('auth.phone')}
+        hint={t('auth.phoneHint')}
+        icon="phone"
+        large
+        figures
+        autoFocus
+        inputMode="tel"
+        autoComplete="tel"
+        onSubmitEditing={handleSubmit}
+      />
+      <FormFailure failure={form.failure} />
+      <Button
+        size="large"
+        label={t('auth.sendCode')}
+        busy={form.formState.isSubmitting}
+        needsConnection
+        onPress={handleSubmit}
+      />
+    </StepFrame>
+  );
+}

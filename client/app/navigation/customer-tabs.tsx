@@ -1,0 +1,40 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { TabBar, tabOptions } from '@/components/tab-bar';
+import { useLanguage } from '@/hooks/use-language';
+import type { CustomerTabs as Tabs } from '@/services/navigation';
+
+import { signInLayout } from '../auth/sign-in-gate';
+import { NotFoundScreen } from '../not-found';
+
+const Tab = createBottomTabNavigator<Tabs>();
+
+export function CustomerTabs(): ReactElement {
+  const { t } = useLanguage();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen
+        name="Home"
+        component={NotFoundScreen}
+        options={tabOptions(t('common.tabs.home'), 'home')}
+      />
+
+      <Tab.Screen
+        name="Bookings"
+        component={NotFoundScreen}
+        layout={signInLayout('bookings')}
+        options={tabOptions(t('common.tabs.bookings'), 'calendar')}
+      />
+
+      <Tab.Screen
+        name="Profile"
+        component={NotFoundScreen}
+        options={tabOptions(t('common.tabs.profile'), 'user')}
+      />
+    </Tab.Navigator>
+  );
+}

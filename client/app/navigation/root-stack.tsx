@@ -1,0 +1,21 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import type { Screens } from '@/services/navigation';
+
+import { SignInScreen } from '../auth/sign-in';
+import { NotFoundScreen } from '../not-found';
+import { CustomerTabs } from './customer-tabs';
+
+const Stack = createNativeStackNavigator<Screens>();
+
+export function RootStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Customer" component={CustomerTabs} />
+
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="NotFound" component={NotFoundScreen} />
+    </Stack.Navigator>
+  );
+}

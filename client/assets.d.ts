@@ -1,0 +1,5 @@
+/** In the web build, importing an asset gives its address. */
+declare module '*.woff2' {
+  const url: string;
+  export default url;
+}

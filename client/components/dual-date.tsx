@@ -1,0 +1,81 @@
+import { type LocalDate, localDateAt } from '@venue-booking/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useLanguage } from '@/hooks/use-language';
+import { instantOf, type When } from '@/services/language/dates';
+import { colors } from '@/theme';
+
+import { Text } from './text';
+
+type Subject =
+  /** A whole day, or with `until` a run of days. */
+  | { date: LocalDate; until?: LocalDate }
+  /** A moment, or with `end` a stretch of time, at a venue. */
+  | { at: When; end?: When; timeZone: string };
+
+type DualDateProps = Subject & {
+  /** `caption` is one small line; `stacked` sets the time large above the dates. */
+  variant?: 'regular' | 'caption' | 'stacked';
+  align?: 'start' | 'center' | 'end';
+  color?: string;
+};
+
+const present = (
+  parts: (string | null | undefined)[],
+  separator: string,
+): string => parts.filter(Boolean).join(separator);
+
+/** Every date that the app shows: Gregorian and Hijri together, in the venue's zone. */
+export function DualDate({
+  variant = 'regular',
+  align,
+  color,
+  ...subject
+}: DualDateProps): ReactElement {
+  const { dates } = useLanguage();
+  const timed = 'at' in subject;
+  const days = timed
+    ? [localDateAt(instantOf(subject.at), subject.timeZone)]
+    : [...new Set([subject.date, subject.until ?? subject.date])];
+
+  const gregorian = days.map(dates.gregorian).join(' – ');
+  const hijri = days.map(dates.hijri).join(' – ');
+  const time = timed
+    ? present(
+        [subject.at, subject.end].map((when) =>
+          when ? dates.time(when, subject.timeZone) : null,
+        ),
+        ' – ',
+      )
+    : null;
+  const zoneNote = timed ? dates.zoneNote(subject.at, subject.timeZone) : null;
+
+  if (variant === 'caption') {
+    return (
+      <Text variant="caption" align={align} color={color}>
+        {present([gregorian, hijri, present([time, zoneNote], ' ')], ' · ')}
+      </Text>
+    );
+  }
+
+  const stacked = variant === 'stacked';
+  return (
+    <View accessible>
+      {stacked && time !== null && (
+        <Text variant="title" align={align} color={color}>
+          {time}
+        </Text>
+      )}
+      <Text variant="label" align={align} color={color}>
+        {present(
+          [gregorian, stacked ? null : time?.replace(/ /g, '\u00A0')],
+          ' · ',
+        )}
+      </Text>
+      <Text align={align} color={color ?? colors.mutedOnDisabled}>
+        {present([hijri, zoneNote], ' · ')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { sizes } from '@/theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Anything that can be tapped: it has a role, fits a thumb, and shows the press. */
+export function Touchable({
+  style,
+  role = 'button',
+  ...rest
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.targetPressed,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
+  targetPressed: { opacity: 0.7 },
+});

@@ -1,0 +1,5 @@
+import { useAppSelector } from './use-store';
+
+export function useOnline(): boolean {
+  return useAppSelector((state) => state.online);
+}

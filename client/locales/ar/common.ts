@@ -1,0 +1,18 @@
+export const common = {
+  appName: 'حجز المواعيد',
+  back: 'رجوع',
+  close: 'إغلاق',
+  cancel: 'إلغاء',
+  save: 'حفظ',
+  retry: 'إعادة المحاولة',
+  loading: 'جارٍ التحميل',
+  optional: '%{label} (اختياري)',
+  characterCount: '%{used} من %{limit}',
+  offline: 'لا يوجد اتصال. نعرض ما حُفظ على هذا الجهاز.',
+  loadFailed: 'تعذّر التحميل',
+  notFound: 'هذه الصفحة غير موجودة',
+  goHome: 'إلى الرئيسية',
+  rating: 'التقييم %{stars} من 5',
+  withBadge: '%{label}، الجديد: %{total}',
+  tabs: { home: 'الرئيسية', bookings: 'حجوزاتي', profile: 'حسابي' },
+};

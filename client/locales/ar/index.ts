@@ -1,0 +1,18 @@
+import type { en } from '../en';
+import type { InArabic } from '../types';
+import { auth } from './auth';
+import { calendar } from './calendar';
+import { common } from './common';
+import { errors, fieldErrors } from './errors';
+import { terms } from './terms';
+import { units } from './units';
+
+export const ar: InArabic<typeof en> = {
+  auth,
+  calendar,
+  common,
+  errors,
+  fieldErrors,
+  terms,
+  units,
+};

@@ -1,0 +1,71 @@
+import type { Currency } from '@venue-booking/core';
+
+// Lengths of time follow a preposition or stand as labels, so the dual is in the genitive.
+export const units = {
+  seconds: {
+    zero: '0 ثانية',
+    one: 'ثانية',
+    two: 'ثانيتين',
+    few: '%{count} ثوانٍ',
+    many: '%{count} ثانية',
+    other: '%{count} ثانية',
+  },
+  minutes: {
+    zero: '0 دقيقة',
+    one: 'دقيقة',
+    two: 'دقيقتين',
+    few: '%{count} دقائق',
+    many: '%{count} دقيقة',
+    other: '%{count} دقيقة',
+  },
+  hours: {
+    zero: '0 ساعة',
+    one: 'ساعة',
+    two: 'ساعتين',
+    few: '%{count} ساعات',
+    many: '%{count} ساعة',
+    other: '%{count} ساعة',
+  },
+  days: {
+    zero: '0 يوم',
+    one: 'يوم',
+    two: 'يومين',
+    few: '%{count} أيام',
+    many: '%{count} يومًا',
+    other: '%{count} يوم',
+  },
+  pair: '%{larger} و%{smaller}',
+  metres: '%{distance} م',
+  kilometres: '%{distance} كم',
+  price: '%{amount}\u00A0%{currency}',
+};
+
+/** English shows the ISO code itself. */
+export const currencySigns: Record<Currency, string> = {
+  SAR: 'ر.س',
+  AED: 'د.إ',
+  KWD: 'د.ك',
+  QAR: 'ر.ق',
+  BHD: 'د.ب',
+  OMR: 'ر.ع',
+  EGP: 'ج.م',
+  JOD: 'د.أ',
+  IQD: 'د.ع',
+  LBP: 'ل.ل',
+  SYP: 'ل.س',
+  YER: 'ر.ي',
+  ILS: 'شيكل',
+  MAD: 'د.م',
+  DZD: 'د.ج',
+  TND: 'د.ت',
+  LYD: 'د.ل',
+  SDG: 'ج.س',
+  MRU: 'أوقية',
+  SOS: 'شلن',
+  DJF: 'فرنك جيبوتي',
+  KMF: 'فرنك قمري',
+  USD: 'دولار',
+  EUR: 'يورو',
+  GBP: 'جنيه إسترليني',
+  TRY: 'ليرة تركية',
+};

@@ -1,0 +1,18 @@
+export const common = {
+  appName: 'Venue Booking',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  retry: 'Try again',
+  loading: 'Loading',
+  optional: '%{label} (optional)',
+  characterCount: '%{used} of %{limit}',
+  offline: 'You are offline. Showing what was saved on this device.',
+  loadFailed: 'This could not be loaded',
+  notFound: 'This page does not exist',
+  goHome: 'Go to Home',
+  rating: 'Rated %{stars} out of 5',
+  withBadge: '%{label}, %{total} new',
+  tabs: { home: 'Home', bookings: 'Bookings', profile: 'Profile' },
+} as const;

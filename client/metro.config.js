@@ -1,0 +1,15 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The app shows only recent and coming dates, so it needs ten years of zone data, not all of it.
+const ALIASES = {
+  'moment-timezone':
+    'moment-timezone/builds/moment-timezone-with-data-10-year-range',
+};
+
+config.resolver.assetExts.push('woff2', 'wasm');
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, ALIASES[name] ?? name, platform);
+
+module.exports = config;

@@ -1,0 +1,40 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import type { Page } from '@venue-booking/core';
+
+import { baseQuery } from './base-query';
+
+/** What a query shows, so that a write or a hub event can have it fetched again. */
+export const TAGS = [
+  'Me',
+  'Family',
+  'Venues',
+  'Slots',
+  'Bookings',
+  'StaffBookings',
+  'Queue',
+  'Notifications',
+] as const;
+
+/** Each file beside this one adds the endpoints of one part of the API. */
+export const api = createApi({
+  baseQuery,
+  tagTypes: TAGS,
+  refetchOnMountOrArgChange: 15,
+  refetchOnReconnect: true,
+  refetchOnFocus: true,
+  endpoints: () => ({}),
+});
+
+export type Cursor = string | null;
+
+/** The options of an infinite query over one of the API's lists. */
+export const byCursor = {
+  initialPageParam: null as Cursor,
+  getNextPageParam: (page: Page<unknown>): Cursor => page.nextCursor,
+};
+
+export function itemsOf<Item>(
+  list: { pages: Page<Item>[] } | undefined,
+): Item[] {
+  return list?.pages.flatMap((page) => page.items) ?? [];
+}

@@ -1,0 +1,54 @@
+import {
+  DAY,
+  formatAmount,
+  HOUR,
+  type Locale,
+  MINUTE,
+  type Price,
+  SECOND,
+} from '@venue-booking/core';
+
+import { currencySigns } from '@/locales/ar/units';
+
+import type { T } from './translate';
+
+export function quantityFormats(locale: Locale, t: T) {
+  function price(value: Price): string {
+    const currency =
+      locale === 'ar' ? currencySigns[value.currency] : value.currency;
+    return t('units.price', { amount: formatAmount(value), currency });
+  }
+
+  /** "1 hr 30 min" */
+  function duration(totalMinutes: number): string {
+    const hours = t('units.hours', { count: Math.floor(totalMinutes / 60) });
+    const minutes = t('units.minutes', { count: totalMinutes % 60 });
+    if (totalMinutes < 60) return minutes;
+    return totalMinutes % 60 === 0
+      ? hours
+      : t('units.pair', { larger: hours, smaller: minutes });
+  }
+
+  /** A wait or the time left, no more exactly than its size deserves. */
+  function timeLeft(milliseconds: number): string {
+    if (milliseconds < MINUTE)
+      return t('units.seconds', {
+        count: Math.max(1, Math.ceil(milliseconds / SECOND)),
+      });
+    if (milliseconds < 3 * HOUR)
+      return duration(Math.ceil(milliseconds / MINUTE));
+    if (milliseconds < 2 * DAY)
+      return t('units.hours', { count: Math.floor(milliseconds / HOUR) });
+    return t('units.days', { count: Math.floor(milliseconds / DAY) });
+  }
+
+  function distance(metres: number): string {
+    const rounded = Math.round(metres / 10) * 10;
+    if (rounded < 1000) return t('units.metres', { distance: rounded });
+    return t('units.kilometres', {
+      distance: (metres / 1000).toFixed(metres < 9950 ? 1 : 0),
+    });
+  }
+
+  return { price, duration, timeLeft, distance };
+}

@@ -1,0 +1,56 @@
+import {
+  createNavigationContainerRef,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { IsoInstant, LocalDate } from '@venue-booking/core';
+
+export type CustomerTabs = {
+  Home: undefined;
+  Bookings: undefined;
+  Profile: undefined;
+};
+
+export type StaffTabs = {
+  Inbox: undefined;
+  Agenda: { date?: LocalDate } | undefined;
+  QueueConsole: undefined;
+  StaffProfile: undefined;
+};
+
+export type Screens = {
+  Customer: NavigatorScreenParams<CustomerTabs> | undefined;
+  Map: undefined;
+  Venue: { venueId: string };
+  BookingForm: { venueId: string; serviceId: string; start?: IsoInstant };
+  Queue: { venueId: string };
+  Booking: { bookingId: string };
+  Ticket: { bookingId: string };
+  Review: { bookingId: string };
+  Notifications: undefined;
+  Family: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
+  SignIn: undefined;
+  Staff: NavigatorScreenParams<StaffTabs> | undefined;
+  Scan: undefined;
+  Business: undefined;
+  NotFound: undefined;
+};
+
+export type ScreenProps<Name extends keyof Screens> = NativeStackScreenProps<
+  Screens,
+  Name
+>;
+
+declare global {
+  // React Navigation reads the types of `useNavigation` from here.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Screens {}
+  }
+}
+
+/** For moving between screens from outside one, as a tapped notification does. */
+export const navigationRef = createNavigationContainerRef<Screens>();

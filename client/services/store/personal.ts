@@ -1,0 +1,20 @@
+import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
+
+import { signedOut, userReceived, userReducer } from './session';
+
+const slices = combineReducers({
+  user: userReducer,
+});
+
+type Personal = ReturnType<typeof slices>;
+
+/** All that the device holds for one person. It goes when they sign out or someone else signs in. */
+export function personalReducer(
+  state: Personal | undefined,
+  action: UnknownAction,
+): Personal {
+  const personLeft =
+    signedOut.match(action) ||
+    (userReceived.match(action) && action.payload.id !== state?.user?.id);
+  return slices(personLeft ? undefined : state, action);
+}
