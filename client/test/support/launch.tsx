@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { App } from '@/app/app';
+import { tokenVault } from '@/services/device/token-vault';
+import { navigationRef } from '@/services/navigation';
+
+import { rememberedState } from '../../../e2e/support/device-state';
+import { standInAt } from '../../../e2e/support/stand-in';
+
+export * from '../../../e2e/support/stand-in';
+
+/** An empty server with its clock held at `NOW`, for each test of a file that imports this. */
+export const standIn = standInAt(process.env.EXPO_PUBLIC_API_URL);
+
+beforeEach(() => standIn.reset());
+
+/** Starts the whole app with whatever the device holds, from a deep link when given a path. */
+export async function coldStart(path?) {
+  if (navigationRef.isReady()) screen.unmount();
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockResolvedValue(path ? `venuebooking:/${path}` : null);
+  render(<App />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
+
+/** Starts the app on a device that is past its first launch. */
+export async function launch(
+  path?,
+  { as: person, locale = 'en', arabicDigits } = {},
+) {
+  const { key, value } = rememberedState({
+    locale,
+    arabicDigits,
+    user: person?.user,
+  });
+  await AsyncStorage.setItem(key, value);
+  await tokenVault.write(person?.token ?? null);
+  await coldStart(path);
+}
+
+export function setOnline(isInternetReachable) {
+  const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
+  act(() => listener({ isInternetReachable }));
+}

@@ -1,0 +1,42 @@
+import 'react-native-gesture-handler/jestSetup';
+
+process.env.EXPO_PUBLIC_API_URL =
+  process.env.STAND_IN_URLS.split(' ')[Number(process.env.JEST_WORKER_ID) - 1];
+
+// Each of these stands in for code that runs only on a phone.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-crypto', () => ({
+  getRandomBytes: require('node:crypto').randomBytes,
+}));
+
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `venuebooking:/${path}`,
+}));
+
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageCode: 'en' }]),
+}));
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+
+jest.mock('expo-updates', () => ({ reloadAsync: jest.fn(async () => {}) }));

@@ -1,0 +1,3 @@
+export default function stopServers() {
+  for (const { stop } of globalThis.standIns) stop();
+}
