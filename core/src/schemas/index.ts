@@ -1,7 +1,7 @@
 export * from './accounts';
 export * from './bookings';
 export * from './business';
-export { id, pageQuery } from './fields';
+export { id, instant, pageQuery } from './fields';
 export * from './parse';
 export * from './staff';
 export * from './venues';

@@ -1,0 +1,50 @@
+import { existsSync } from 'node:fs';
+import type { IncomingMessage, RequestListener } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { fileURLToPath } from 'node:url';
+
+import { createApp } from './http/app';
+import { EventBus } from './live/event-bus';
+import { migrate } from './models/migrations';
+import { VenueIndex } from './models/venue-index';
+import type { Runtime } from './services/context';
+
+const WEB_BUILD = fileURLToPath(new URL('../dist/web', import.meta.url));
+
+export interface Handlers {
+  handleRequest: RequestListener;
+  handleUpgrade(request: IncomingMessage, socket: Duplex, head: Buffer): void;
+}
+
+/** The whole server but its socket. */
+export interface Backend extends Handlers {
+  runtime: Runtime;
+  close(): Promise<void>;
+}
+
+/** Takes over the database: migrates it now, and closes it at the end. */
+export async function createBackend(
+  parts: Omit<Runtime, 'events' | 'venueIndex'>,
+): Promise<Backend> {
+  const { database, log } = parts;
+  const runtime: Runtime = {
+    ...parts,
+    events: new EventBus(log),
+    venueIndex: new VenueIndex(),
+  };
+  const app = createApp(runtime, existsSync(WEB_BUILD) ? WEB_BUILD : undefined);
+
+  await migrate(database);
+  await runtime.venueIndex.catchUp(database.db);
+  await runtime.events.connect(database);
+
+  return {
+    runtime,
+    handleRequest: app,
+    handleUpgrade: (_request, socket) => socket.destroy(),
+    async close() {
+      await runtime.events.close();
+      await database.close();
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import type { Backend } from '../backend';
+import { listen } from '../listen';
+
+/** Serves until the process is told to stop, and resolves to the address once it is listening. */
+export async function run(backend: Backend): Promise<string> {
+  const listener = await listen(backend, backend.runtime.settings);
+
+  let stopping: Promise<void> | undefined;
+  const stop = async (): Promise<void> => {
+    await listener.close();
+    await backend.close();
+  };
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => (stopping ??= stop()));
+  return listener.url;
+}

@@ -1,0 +1,26 @@
+import { createBackend } from '../backend';
+import { createLog } from '../log';
+import { webhookSender } from '../services/sms';
+import { type Settings, SettingsError } from '../settings';
+import { run } from './run';
+import { openDatabase } from './storage';
+
+export async function serve(settings: Settings): Promise<void> {
+  if (!settings.SMS_WEBHOOK_URL)
+    throw new SettingsError(
+      'SMS_WEBHOOK_URL is not set, so nobody could get a sign-in code. To try the app without a gateway, run the demo.',
+    );
+
+  const log = createLog('info');
+  const backend = await createBackend({
+    settings,
+    database: openDatabase(settings),
+    clock: Date.now,
+    sendSms: webhookSender(
+      settings.SMS_WEBHOOK_URL,
+      settings.SMS_WEBHOOK_TOKEN,
+    ),
+    log,
+  });
+  log.info(`Listening on ${await run(backend)}`);
+}

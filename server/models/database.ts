@@ -1,0 +1,35 @@
+import type { Db } from './tables';
+
+export type DialectName = 'sqlite' | 'postgres';
+
+/** Carries messages between the processes that share a database. */
+export interface Channel {
+  send(message: string): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface ChannelListener {
+  onMessage(message: string): void;
+  /** The connection is back, and whatever was sent meanwhile is lost. */
+  onGap(): void;
+}
+
+export interface Database {
+  dialect: DialectName;
+  db: Db;
+  /** Resolves once the work is durable. The work may run again, so it must touch nothing but `db`. */
+  transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Only where several processes can serve one database. */
+  openChannel?(listener: ChannelListener): Promise<Channel>;
+  close(): Promise<void>;
+}
+
+/** The database cannot be reached or cannot take work just now. Trying again later may succeed. */
+export class DatabaseUnavailable extends Error {
+  constructor(cause: Error) {
+    super(`The database is unavailable: ${cause.message}`, { cause });
+  }
+}
+
+/** How many distinct statements a connection keeps prepared. */
+export const PREPARED_STATEMENTS = 500;

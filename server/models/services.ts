@@ -1,0 +1,23 @@
+import type { Insertable } from 'kysely';
+
+import { statement } from './statement';
+import type { Db, Row, Tables } from './tables';
+
+export type ServiceRow = Row<'services'>;
+
+/** Those on offer, in the order in which they were added. */
+export const servicesOf = statement((db, { venueId }: { venueId: string }) =>
+  db
+    .selectFrom('services')
+    .selectAll()
+    .where('venueId', '=', venueId)
+    .where('retired', '=', 0)
+    .orderBy('id'),
+);
+
+export async function insertServices(
+  db: Db,
+  services: Insertable<Tables['services']>[],
+): Promise<void> {
+  await db.insertInto('services').values(services).execute();
+}

@@ -1,0 +1,77 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  Kysely,
+  SqliteAdapter,
+  type SqliteDatabase,
+  SqliteDriver,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type SqliteStatement,
+} from 'kysely';
+
+import {
+  type Database,
+  DatabaseUnavailable,
+  PREPARED_STATEMENTS,
+} from './database';
+import type { Tables } from './tables';
+
+class WriteLockingDriver extends SqliteDriver {
+  // A deferred transaction fails at its first write if another process has written since it read.
+  override async beginTransaction(
+    connection: DatabaseConnection,
+  ): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+class AtomicMigrationAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+function withStatementCache(file: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, SqliteStatement>();
+  return {
+    close: () => file.close(),
+    prepare(sql) {
+      const statement = statements.get(sql) ?? file.prepare(sql);
+      if (statements.size < PREPARED_STATEMENTS) statements.set(sql, statement);
+      return statement;
+    },
+  };
+}
+
+function classify(error: unknown): never {
+  const isPassing =
+    error instanceof Sqlite.SqliteError &&
+    /^SQLITE_(BUSY|FULL|IOERR)/.test(error.code);
+  throw isPassing ? new DatabaseUnavailable(error) : error;
+}
+
+/** Opens a file, or `:memory:`. */
+export function openSqlite(path: string): Database {
+  const file = new Sqlite(path);
+  file.pragma('journal_mode = WAL');
+  // A reopened WAL file falls back to NORMAL, which can lose a commit to a power cut.
+  file.pragma('synchronous = FULL');
+
+  const db = new Kysely<Tables>({
+    dialect: {
+      createDriver: () =>
+        new WriteLockingDriver({ database: withStatementCache(file) }),
+      createAdapter: () => new AtomicMigrationAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (kysely) => new SqliteIntrospector(kysely),
+    },
+  });
+  return {
+    dialect: 'sqlite',
+    db,
+    transaction: (work) => db.transaction().execute(work).catch(classify),
+    close: () => db.destroy(),
+  };
+}

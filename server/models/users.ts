@@ -1,0 +1,60 @@
+import type { Instant, Locale } from '@venue-booking/core';
+import type { Updateable } from 'kysely';
+
+import { rowStatement, statement } from './statement';
+import { type Db, newId, type Row, type Tables } from './tables';
+
+/** A user whose account has not been deleted. */
+export type UserRow = Row<'users'> & { phone: string };
+
+/** Holds the user until commit, and reads them afresh. A write takes this before any venue. */
+export const lockUser = rowStatement((db, { id }: { id: string }) =>
+  db
+    .updateTable('users')
+    .set((eb) => ({ locale: eb.ref('locale') }))
+    .where('id', '=', id)
+    .where('deletedAt', 'is', null)
+    .returningAll()
+    .$castTo<UserRow>(),
+);
+
+export function findOrCreateUser(
+  db: Db,
+  user: { phone: string; locale: Locale; createdAt: Instant },
+): Promise<UserRow> {
+  return db
+    .insertInto('users')
+    .values({ id: newId(), ...user })
+    .onConflict((conflict) =>
+      conflict.column('phone').doUpdateSet({ phone: user.phone }),
+    )
+    .returningAll()
+    .$castTo<UserRow>()
+    .executeTakeFirstOrThrow();
+}
+
+/** Fields that are undefined stay as they are. */
+export function updateUser(
+  db: Db,
+  id: string,
+  change: Updateable<Tables['users']>,
+): Promise<UserRow> {
+  return db
+    .updateTable('users')
+    .set((eb) => ({ ...change, createdAt: eb.ref('createdAt') }))
+    .where('id', '=', id)
+    .returningAll()
+    .$castTo<UserRow>()
+    .executeTakeFirstOrThrow();
+}
+
+/** Longest-serving first. */
+export const staffOf = statement((db, { venueId }: { venueId: string }) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'phone', 'displayName', 'isOwner'])
+    .where('venueId', '=', venueId)
+    .orderBy('staffSince')
+    .orderBy('id')
+    .$narrowType<{ phone: string }>(),
+);

@@ -1,0 +1,88 @@
+import { type Schedule, searchText } from '@venue-booking/core';
+import type { Insertable } from 'kysely';
+
+import { advanceCounter } from './counters';
+import { photoIdsOf } from './photos';
+import { servicesOf } from './services';
+import { rowStatement } from './statement';
+import type { Db, Row, Tables } from './tables';
+
+export type VenueRow = Row<'venues'>;
+
+/** Whether customers can find and book it. */
+export function isActive(
+  venue: Pick<VenueRow, 'paused' | 'suspended' | 'closed'>,
+): boolean {
+  return !venue.paused && !venue.suspended && !venue.closed;
+}
+
+export function scheduleOf(
+  venue: Pick<VenueRow, 'timeZone' | 'hours' | 'specialHours'>,
+): Schedule {
+  return {
+    timeZone: venue.timeZone,
+    hours: JSON.parse(venue.hours),
+    specialHours: JSON.parse(venue.specialHours),
+  };
+}
+
+export const findVenue = rowStatement((db, { id }: { id: string }) =>
+  db.selectFrom('venues').selectAll().where('id', '=', id),
+);
+
+/** Holds the venue until commit, and reads it afresh. Every change to its bookings, blocks or queue starts here. */
+export const lockVenue = rowStatement((db, { id }: { id: string }) =>
+  db
+    .updateTable('venues')
+    .set((eb) => ({ paused: eb.ref('paused') }))
+    .where('id', '=', id)
+    .returningAll(),
+);
+
+export async function insertVenue(
+  db: Db,
+  venue: Insertable<Tables['venues']>,
+): Promise<void> {
+  await db.insertInto('venues').values(venue).execute();
+}
+
+/** The spelling under which a venue is found: each distinct word of its and its services' names. */
+export function searchTextOf(
+  named: readonly { nameAr: string; nameEn: string }[],
+): string {
+  const names = named.map(({ nameAr, nameEn }) => `${nameAr} ${nameEn}`);
+  return [...new Set(searchText(names.join(' ')).split(' '))].join(' ');
+}
+
+/**
+ * Ends every change to a venue, its services or its photos. It derives what lists show, and gives
+ * the venue a new revision, by which every process learns of the change.
+ */
+export async function republishVenue(db: Db, id: string): Promise<VenueRow> {
+  const venue = await lockVenue(db, { id });
+  if (!venue) throw new Error(`No venue has the id ${id}`);
+  const services = await servicesOf(db, { venueId: id });
+  const [cheapest] = services.toSorted((a, b) => a.priceMinor - b.priceMinor);
+  const [cover] = await photoIdsOf(db, { venueId: id });
+
+  return db
+    .updateTable('venues')
+    .set({
+      searchText: searchTextOf([venue, ...services]),
+      fromPriceMinor: cheapest?.priceMinor ?? null,
+      fromCurrency: cheapest?.currency ?? null,
+      coverPhotoId: cover?.id ?? null,
+      revision: await advanceCounter(db, 'venues'),
+    })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function venuesWithIds(
+  db: Db,
+  ids: readonly string[],
+): Promise<VenueRow[]> {
+  if (ids.length === 0) return [];
+  return db.selectFrom('venues').selectAll().where('id', 'in', ids).execute();
+}

@@ -1,0 +1,18 @@
+import { profileChange } from '@venue-booking/core/schemas';
+
+import { changeProfile, userView } from '../services/profile';
+import { route } from './route';
+
+export const meRoutes = [
+  route('GET /me', {
+    summary: 'The signed-in user',
+    access: 'user',
+    handle: ({ user }) => userView(user),
+  }),
+  route('PATCH /me', {
+    summary: 'Change the name, language or notification toggle',
+    access: 'user',
+    body: profileChange,
+    handle: (context, { body }) => changeProfile(context, body),
+  }),
+];

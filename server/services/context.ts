@@ -1,0 +1,64 @@
+import type { Instant } from '@venue-booking/core';
+import type { Logger } from 'pino';
+
+import type { EventBus, LiveEvent } from '../live/event-bus';
+import type { Database } from '../models/database';
+import type { Db } from '../models/tables';
+import type { UserRow } from '../models/users';
+import type { VenueIndex } from '../models/venue-index';
+import type { Settings } from '../settings';
+import type { SmsSender } from './sms';
+
+/** What a running server is made of. */
+export interface Runtime {
+  settings: Settings;
+  database: Database;
+  clock: () => Instant;
+  sendSms: SmsSender;
+  log: Logger;
+  events: EventBus;
+  venueIndex: VenueIndex;
+}
+
+/** What every service is given first. */
+export interface Context {
+  runtime: Runtime;
+  db: Db;
+  now: Instant;
+}
+
+/** Inside a transaction: `db` is that transaction, and the only way to the database. */
+export interface Writing extends Context {
+  /** Sends the event once the transaction has committed. */
+  emit(event: LiveEvent): void;
+}
+
+export interface AsVisitor {
+  user: UserRow | null;
+}
+
+export interface AsUser {
+  user: UserRow;
+}
+
+export interface AsStaff {
+  user: UserRow & { venueId: string };
+}
+
+export function reading(runtime: Runtime): Context {
+  return { runtime, db: runtime.database.db, now: runtime.clock() };
+}
+
+export async function transact<Result>(
+  runtime: Runtime,
+  work: (context: Writing) => Promise<Result>,
+): Promise<Result> {
+  const { result, events } = await runtime.database.transaction(async (db) => {
+    const events: LiveEvent[] = [];
+    const emit = (event: LiveEvent): void => void events.push(event);
+    const now = runtime.clock();
+    return { result: await work({ runtime, db, now, emit }), events };
+  });
+  runtime.events.publish(events);
+  return result;
+}
