@@ -24,6 +24,7 @@ export const LIMITS = {
   longestBlockDays: 31,
   photos: 10,
   photoBytes: 15 * 1024 * 1024,
+  photoPixels: 210_000_000,
 
   defaultPage: 20,
   largestPage: 100,

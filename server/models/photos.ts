@@ -1,4 +1,7 @@
 import { statement } from './statement';
+import type { Db, Row } from './tables';
+
+export type PhotoSize = 'card' | 'detail';
 
 /** Oldest first; the first is the venue's cover. */
 export const photoIdsOf = statement((db, { venueId }: { venueId: string }) =>
@@ -8,3 +11,35 @@ export const photoIdsOf = statement((db, { venueId }: { venueId: string }) =>
     .where('venueId', '=', venueId)
     .orderBy('id'),
 );
+
+export async function findPhoto(
+  db: Db,
+  id: string,
+  size: PhotoSize,
+): Promise<Buffer | undefined> {
+  const photo = await db
+    .selectFrom('photos')
+    .select(size)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return photo?.[size];
+}
+
+export async function insertPhotos(
+  db: Db,
+  photos: Row<'photos'>[],
+): Promise<void> {
+  await db.insertInto('photos').values(photos).execute();
+}
+
+export function deletePhoto(
+  db: Db,
+  { id, venueId }: { id: string; venueId: string },
+): Promise<{ id: string } | undefined> {
+  return db
+    .deleteFrom('photos')
+    .where('id', '=', id)
+    .where('venueId', '=', venueId)
+    .returning('id')
+    .executeTakeFirst();
+}

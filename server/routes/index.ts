@@ -2,6 +2,7 @@ import { authRoutes } from './auth';
 import { businessRoutes } from './business';
 import { meRoutes } from './me';
 import { openApiDocument } from './openapi';
+import { photoRoutes } from './photos';
 import { type Route, route } from './route';
 import { systemRoutes } from './system';
 import { venueRoutes } from './venues';
@@ -11,6 +12,7 @@ let document: object | undefined;
 /** Every route under `/api`. */
 export const ROUTES: readonly Route[] = [
   ...venueRoutes,
+  ...photoRoutes,
   ...authRoutes,
   ...meRoutes,
   ...businessRoutes,
