@@ -21,6 +21,7 @@ export * from './text/digits';
 export * from './text/search';
 export * from './time/hijri';
 export * from './time/local-date';
+export * from './time/months';
 export * from './time/spans';
 export * from './time/zones';
 export * from './venue/capacity';

@@ -7,6 +7,12 @@ export const calendar = {
   dateAtTime: '%{date} الساعة %{time}',
   cityTime: 'بتوقيت %{city}',
   venueTime: 'بالتوقيت المحلي للمنشأة',
+  name: { gregorian: 'ميلادي', hijri: 'هجري' },
+  chooseDate: 'اختر التاريخ',
+  wholeMonth: 'التقويم',
+  previousMonth: 'الشهر السابق',
+  nextMonth: 'الشهر التالي',
+  mark: { free: 'متاح', full: 'ممتلئ', over: 'انتهى', closed: 'مغلق' },
   occasion: {
     ramadan: 'رمضان',
     eid_al_fitr: 'عيد الفطر',

@@ -7,6 +7,12 @@ export const calendar = {
   dateAtTime: '%{date} at %{time}',
   cityTime: '%{city} time',
   venueTime: 'Venue’s local time',
+  name: { gregorian: 'Gregorian', hijri: 'Hijri' },
+  chooseDate: 'Choose a date',
+  wholeMonth: 'Calendar',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  mark: { free: 'Available', full: 'Full', over: 'Ended', closed: 'Closed' },
   occasion: {
     ramadan: 'Ramadan',
     eid_al_fitr: 'Eid al-Fitr',

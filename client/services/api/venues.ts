@@ -1,10 +1,13 @@
-import type {
-  AppConfig,
-  DayAvailability,
-  DaySlots,
-  Items,
-  LocalDate,
-  Venue,
+import {
+  type AppConfig,
+  datesFrom,
+  type DayAvailability,
+  daysBetween,
+  type DaySlots,
+  type Items,
+  LIMITS,
+  type LocalDate,
+  type Venue,
 } from '@venue-booking/core';
 
 import { api } from './api';
@@ -34,13 +37,37 @@ export const { useConfigQuery, useVenueQuery, useSlotsQuery, useDaysQuery } =
         providesTags: ['Slots'],
       }),
       days: build.query<
-        Items<DayAvailability>,
-        ServiceAtVenue & { from: LocalDate; count: number }
+        DayAvailability[],
+        ServiceAtVenue & { first: LocalDate; last: LocalDate }
       >({
-        query: ({ venueId, ...params }) => ({
-          url: `${venuePath(venueId)}/days`,
-          params,
-        }),
+        // The booking window is longer than one call may cover.
+        async queryFn(
+          { venueId, serviceId, first, last },
+          _context,
+          _options,
+          send,
+        ) {
+          const count = LIMITS.daysPerCall;
+          const starts = datesFrom(first, daysBetween(first, last) + 1).filter(
+            (_date, index) => index % count === 0,
+          );
+          const answers = await Promise.all(
+            starts.map((from) =>
+              send({
+                url: `${venuePath(venueId)}/days`,
+                params: { serviceId, from, count },
+              }),
+            ),
+          );
+
+          const error = answers.find((answer) => answer.error)?.error;
+          if (error) return { error };
+          return {
+            data: answers
+              .flatMap(({ data }) => (data as Items<DayAvailability>).items)
+              .filter(({ date }) => date <= last),
+          };
+        },
         providesTags: ['Slots'],
       }),
     }),

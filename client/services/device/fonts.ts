@@ -6,7 +6,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Feather from '@expo/vector-icons/Feather';
 import type { Locale } from '@venue-booking/core';
 import { loadAsync } from 'expo-font';
-import type { TextStyle } from 'react-native';
+import { PixelRatio, type TextStyle } from 'react-native';
 
 import { type FontWeight, lineSpacing } from '@/theme';
 
@@ -33,6 +33,11 @@ const FAMILIES: Record<Locale, Record<FontWeight, keyof typeof FILES>> = {
 
 export function loadFonts(): Promise<void> {
   return loadAsync({ ...FILES, ...Feather.font });
+}
+
+/** A length that grows with the person's text size. */
+export function textLength(points: number): number {
+  return points * PixelRatio.getFontScale();
 }
 
 export function fontStyle(

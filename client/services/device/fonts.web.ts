@@ -38,8 +38,10 @@ export async function loadFonts(): Promise<void> {
   });
 }
 
-// Sizes in rem follow the browser's text size, as points follow the phone's.
-const rem = (pixels: number) => `${pixels / 16}rem` as unknown as number;
+/** Lengths in rem follow the browser's text size, as text on a phone follows the phone's. */
+export function textLength(pixels: number): number {
+  return `${pixels / 16}rem` as unknown as number;
+}
 
 export function fontStyle(
   locale: Locale,
@@ -50,7 +52,7 @@ export function fontStyle(
     fontFamily: 'Inter, "IBM Plex Sans Arabic", system-ui, sans-serif',
     fontWeight:
       WEIGHTS[locale === 'ar' && weight === 'bold' ? 'semibold' : weight],
-    fontSize: rem(size),
-    lineHeight: rem(Math.round(size * lineSpacing[locale])),
+    fontSize: textLength(size),
+    lineHeight: textLength(Math.round(size * lineSpacing[locale])),
   };
 }

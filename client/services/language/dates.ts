@@ -1,13 +1,17 @@
 import {
   addDays,
+  type Calendar,
   CITIES,
   clockTimeOf,
+  type DateParts,
   type Instant,
   type IsoInstant,
   type LocalDate,
   localDateAt,
   type Locale,
   minuteOfDayAt,
+  occasionOn,
+  partsIn,
   partsOfDate,
   toHijri,
   utcOffsetAt,
@@ -65,6 +69,26 @@ export function dateFormats(locale: Locale, t: T) {
     });
   }
 
+  /** "January – February 2027": the one or two months that a run of days falls in. */
+  function months(calendar: Calendar, from: LocalDate, to: LocalDate): string {
+    const [first, last] = [partsIn(calendar, from), partsIn(calendar, to)];
+    const name = ({ month }: DateParts): string | undefined =>
+      (calendar === 'hijri' ? names.hijriMonths : names.months)[month - 1];
+    const ending = `${name(last)} ${calendar === 'hijri' ? t('calendar.hijriYear', { year: last.year }) : last.year}`;
+    if (first.year !== last.year)
+      return `${name(first)} ${first.year} – ${ending}`;
+    return first.month === last.month ? ending : `${name(first)} – ${ending}`;
+  }
+
+  /** What a screen reader hears for a day that can be chosen. */
+  function spoken(date: LocalDate, note?: string): string {
+    const occasion = occasionOn(date);
+    // Ramadan is already in the date.
+    const holiday =
+      occasion && occasion !== 'ramadan' && t(`calendar.occasion.${occasion}`);
+    return [bothDates(date), holiday, note].filter(Boolean).join('. ');
+  }
+
   /** "18:30" */
   function time(when: When, timeZone: string): string {
     return clockTimeOf(minuteOfDayAt(instantOf(when), timeZone));
@@ -109,6 +133,8 @@ export function dateFormats(locale: Locale, t: T) {
     gregorian,
     hijri,
     bothDates,
+    months,
+    spoken,
     time,
     moment,
     relativeDay,

@@ -4,7 +4,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type { NavigationState } from '@react-navigation/native';
-import type { Locale } from '@venue-booking/core';
+import type { Calendar, Locale } from '@venue-booking/core';
 import { getLocales } from 'expo-localization';
 
 import { createLanguage } from '@/services/language/language';
@@ -13,6 +13,8 @@ interface Settings {
   /** Null until the person chooses; the device's language stands in. */
   locale: Locale | null;
   arabicDigits: boolean;
+  /** The calendar that the month picker pages by. */
+  calendar: Calendar;
   /** The screens to return to after the reload that changes the layout's direction. */
   resumeAt: NavigationState | null;
 }
@@ -20,6 +22,7 @@ interface Settings {
 const initialState: Settings = {
   locale: null,
   arabicDigits: false,
+  calendar: 'gregorian',
   resumeAt: null,
 };
 
@@ -35,6 +38,10 @@ export const settingsSlice = createSlice({
       ...state,
       arabicDigits: payload,
     }),
+    calendarChosen: (state, { payload }: PayloadAction<Calendar>) => ({
+      ...state,
+      calendar: payload,
+    }),
     resumePointSet: (
       state,
       { payload }: PayloadAction<NavigationState | null>,
@@ -42,7 +49,7 @@ export const settingsSlice = createSlice({
   },
 });
 
-export const { localeChosen, digitsChosen, resumePointSet } =
+export const { localeChosen, digitsChosen, calendarChosen, resumePointSet } =
   settingsSlice.actions;
 
 function deviceLocale(): Locale {

@@ -7,6 +7,7 @@ import {
   twoDigits,
   weekdayOf,
 } from '../time/local-date';
+import type { Calendar } from '../time/months';
 import { type Instant, mergeSpans, overlaps, type Span } from '../time/spans';
 import { instantAt, localDateAt, spanOfDate } from '../time/zones';
 
@@ -19,7 +20,7 @@ export interface Shift {
 
 /** A Hijri range is `MM-DD` and recurs each year; a Gregorian one is `YYYY-MM-DD`. */
 export interface SpecialHours {
-  calendar: 'hijri' | 'gregorian';
+  calendar: Calendar;
   from: string;
   to: string;
   hours: Shift[];
