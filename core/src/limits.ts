@@ -22,6 +22,7 @@ export const LIMITS = {
   shiftsPerWeek: 42,
   specialHours: 30,
   longestBlockDays: 31,
+  teamSize: 100,
   photos: 10,
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 210_000_000,

@@ -1,5 +1,6 @@
 import { isPast, type PageRequest } from './keyset';
 import { statement } from './statement';
+import type { Db, Row } from './tables';
 
 /** Newest first. */
 export const reviewsOf = statement(
@@ -17,3 +18,16 @@ export const reviewsOf = statement(
 );
 
 export type ReviewRow = Awaited<ReturnType<typeof reviewsOf>>[number];
+
+/** Finds nothing where the booking has its review already. */
+export function insertReview(
+  db: Db,
+  review: Row<'reviews'>,
+): Promise<Row<'reviews'> | undefined> {
+  return db
+    .insertInto('reviews')
+    .values(review)
+    .onConflict((conflict) => conflict.column('bookingId').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+}

@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import type { Insertable, Updateable } from 'kysely';
 
 import { statement } from './statement';
 import type { Db, Row, Tables } from './tables';
@@ -20,4 +20,20 @@ export async function insertServices(
   services: Insertable<Tables['services']>[],
 ): Promise<void> {
   await db.insertInto('services').values(services).execute();
+}
+
+/** Finds nothing where the service is retired or another venue's. Fields that are undefined stay as they are. */
+export function updateService(
+  db: Db,
+  { id, venueId }: { id: string; venueId: string },
+  change: Updateable<Tables['services']>,
+): Promise<ServiceRow | undefined> {
+  return db
+    .updateTable('services')
+    .set({ ...change, venueId })
+    .where('id', '=', id)
+    .where('venueId', '=', venueId)
+    .where('retired', '=', 0)
+    .returningAll()
+    .executeTakeFirst();
 }

@@ -58,3 +58,18 @@ export const staffOf = statement((db, { venueId }: { venueId: string }) =>
     .orderBy('id')
     .$narrowType<{ phone: string }>(),
 );
+
+/** Finds nothing unless the user is on that venue's staff and is not its owner. */
+export function removeFromStaff(
+  db: Db,
+  { id, venueId }: { id: string; venueId: string },
+): Promise<{ id: string } | undefined> {
+  return db
+    .updateTable('users')
+    .set({ venueId: null, staffSince: null })
+    .where('id', '=', id)
+    .where('venueId', '=', venueId)
+    .where('isOwner', '=', 0)
+    .returning('id')
+    .executeTakeFirst();
+}

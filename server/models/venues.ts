@@ -1,5 +1,5 @@
 import { type Schedule, searchText } from '@venue-booking/core';
-import type { Insertable } from 'kysely';
+import type { Insertable, Updateable } from 'kysely';
 
 import { advanceCounter } from './counters';
 import { photoIdsOf } from './photos';
@@ -77,6 +77,35 @@ export async function republishVenue(db: Db, id: string): Promise<VenueRow> {
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** Changes the fields that are not undefined, and republishes the venue. */
+export async function updateVenue(
+  db: Db,
+  id: string,
+  change: Updateable<Tables['venues']>,
+): Promise<VenueRow> {
+  await db
+    .updateTable('venues')
+    .set((eb) => ({ ...change, createdAt: eb.ref('createdAt') }))
+    .where('id', '=', id)
+    .execute();
+  return republishVenue(db, id);
+}
+
+/** Every venue, active or not, in batches and oldest first. */
+export async function* allVenues(db: Db): AsyncGenerator<VenueRow> {
+  for (let after: string | undefined = ''; after !== undefined;) {
+    const batch: VenueRow[] = await db
+      .selectFrom('venues')
+      .selectAll()
+      .where('id', '>', after)
+      .orderBy('id')
+      .limit(1000)
+      .execute();
+    yield* batch;
+    after = batch.at(-1)?.id;
+  }
 }
 
 export async function venuesWithIds(

@@ -5,6 +5,7 @@ import { openApiDocument } from './openapi';
 import { photoRoutes } from './photos';
 import { type Route, route } from './route';
 import { systemRoutes } from './system';
+import { teamRoutes } from './team';
 import { venueRoutes } from './venues';
 
 let document: object | undefined;
@@ -16,6 +17,7 @@ export const ROUTES: readonly Route[] = [
   ...authRoutes,
   ...meRoutes,
   ...businessRoutes,
+  ...teamRoutes,
   ...systemRoutes,
   route('GET /openapi.json', {
     summary: 'This API, described from the schemas that validate its requests',

@@ -6,6 +6,7 @@ import { flag, newId } from '../models/tables';
 import { updateUser } from '../models/users';
 import { insertVenue, republishVenue } from '../models/venues';
 import type { AsUser, Writing } from './context';
+import { serviceRow } from './owned-services';
 import { readPhone } from './phones';
 import { Refusal } from './refusal';
 import { describeVenue } from './venues';
@@ -40,13 +41,7 @@ export async function registerVenue(
   });
   await insertServices(
     db,
-    services.map(({ name, ...terms }) => ({
-      ...terms,
-      id: newId(),
-      venueId,
-      nameAr: name.ar,
-      nameEn: name.en,
-    })),
+    services.map((service) => serviceRow(venueId, service)),
   );
   await updateUser(db, user.id, { venueId, isOwner: 1, staffSince: now });
   return describeVenue(context, await republishVenue(db, venueId));
