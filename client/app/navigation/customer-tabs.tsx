@@ -6,6 +6,7 @@ import { useLanguage } from '@/hooks/use-language';
 import type { CustomerTabs as Tabs } from '@/services/navigation';
 
 import { signInLayout } from '../auth/sign-in-gate';
+import { ProfileScreen } from '../customer/profile/profile';
 import { NotFoundScreen } from '../not-found';
 
 const Tab = createBottomTabNavigator<Tabs>();
@@ -32,7 +33,7 @@ export function CustomerTabs(): ReactElement {
 
       <Tab.Screen
         name="Profile"
-        component={NotFoundScreen}
+        component={ProfileScreen}
         options={tabOptions(t('common.tabs.profile'), 'user')}
       />
     </Tab.Navigator>

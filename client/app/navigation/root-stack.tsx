@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import type { Screens } from '@/services/navigation';
 
 import { SignInScreen } from '../auth/sign-in';
+import { signInLayout } from '../auth/sign-in-gate';
+import { DeleteAccountScreen } from '../customer/profile/delete-account';
+import { PrivacyScreen } from '../customer/profile/privacy';
 import { NotFoundScreen } from '../not-found';
 import { CustomerTabs } from './customer-tabs';
 
@@ -14,6 +17,12 @@ export function RootStack(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Customer" component={CustomerTabs} />
 
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen
+        name="DeleteAccount"
+        component={DeleteAccountScreen}
+        layout={signInLayout('account')}
+      />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="NotFound" component={NotFoundScreen} />
     </Stack.Navigator>

@@ -4,6 +4,7 @@ import { auth } from './auth';
 import { calendar } from './calendar';
 import { common } from './common';
 import { errors, fieldErrors } from './errors';
+import { profile } from './profile';
 import { terms } from './terms';
 import { units } from './units';
 
@@ -13,6 +14,7 @@ export const ar: InArabic<typeof en> = {
   common,
   errors,
   fieldErrors,
+  profile,
   terms,
   units,
 };

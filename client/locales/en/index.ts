@@ -2,6 +2,7 @@ import { auth } from './auth';
 import { calendar } from './calendar';
 import { common } from './common';
 import { errors, fieldErrors } from './errors';
+import { profile } from './profile';
 import { terms } from './terms';
 import { units } from './units';
 
@@ -11,6 +12,7 @@ export const en = {
   common,
   errors,
   fieldErrors,
+  profile,
   terms,
   units,
 } as const;

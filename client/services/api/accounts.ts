@@ -59,6 +59,14 @@ export const accountsApi = api.injectEndpoints({
         return { data: null };
       },
     }),
+    deleteAccount: build.mutation<null, void>({
+      async queryFn(_argument, { dispatch }, _options, send) {
+        const { error } = await send({ url: '/me', method: 'DELETE' });
+        if (error) return { error };
+        dispatch(signedOut());
+        return { data: null };
+      },
+    }),
     me: build.query<User, void>({
       query: () => '/me',
       providesTags: ['Me'],
@@ -76,6 +84,7 @@ export const {
   useRequestCodeMutation,
   useVerifyCodeMutation,
   useSignOutMutation,
+  useDeleteAccountMutation,
   useMeQuery,
   useUpdateMeMutation,
 } = accountsApi;

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { leftToRight, type User } from '@venue-booking/core';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Icon } from '@/components/icon';
+import { Stack } from '@/components/layout';
+import { Text } from '@/components/text';
+import { useAccent } from '@/hooks/use-accent';
+import { useLanguage } from '@/hooks/use-language';
+import { colors, space } from '@/theme';
+
+import { NameDialog } from './name-dialog';
+
+function Avatar(): ReactElement {
+  const accent = useAccent();
+  return (
+    <View style={[styles.avatar, { backgroundColor: accent.tint }]}>
+      <Icon name="user" size={32} color={accent.color} />
+    </View>
+  );
+}
+
+export function Identity({ user }: { user: User }): ReactElement {
+  const { t } = useLanguage();
+  const [editing, setEditing] = useState(false);
+
+  return (
+    <Stack gap="xs" align="center">
+      <Avatar />
+      {user.displayName !== null && (
+        <Text variant="section" align="center" userText>
+          {user.displayName}
+        </Text>
+      )}
+      <Text color={colors.muted}>{leftToRight(user.phone)}</Text>
+      <Button
+        variant="tinted"
+        size="small"
+        icon="edit-2"
+        label={t(user.displayName ? 'profile.editName' : 'profile.addName')}
+        style={styles.action}
+        onPress={() => setEditing(true)}
+      />
+      {editing && (
+        <NameDialog
+          name={user.displayName ?? ''}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function GuestCard(): ReactElement {
+  const { t } = useLanguage();
+  const navigation = useNavigation();
+
+  return (
+    <Stack gap="xs" align="center">
+      <Avatar />
+      <Text variant="section" align="center">
+        {t('profile.guestTitle')}
+      </Text>
+      <Text color={colors.muted} align="center">
+        {t('profile.guestMessage')}
+      </Text>
+      <Button
+        icon="log-in"
+        label={t('auth.title')}
+        style={styles.action}
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: space.sm,
+    borderRadius: 36,
+  },
+  action: { marginTop: space.sm },
+});
