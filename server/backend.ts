@@ -5,9 +5,11 @@ import { fileURLToPath } from 'node:url';
 
 import { createApp } from './http/app';
 import { EventBus } from './live/event-bus';
+import { Hub } from './live/hub';
 import { migrate } from './models/migrations';
 import { VenueIndex } from './models/venue-index';
 import type { Runtime } from './services/context';
+import { createRateLimit } from './services/rate-limit';
 
 const WEB_BUILD = fileURLToPath(new URL('../dist/web', import.meta.url));
 
@@ -32,17 +34,24 @@ export async function createBackend(
     events: new EventBus(log),
     venueIndex: new VenueIndex(),
   };
-  const app = createApp(runtime, existsSync(WEB_BUILD) ? WEB_BUILD : undefined);
+  const rateLimit = createRateLimit(parts.settings.RATE_LIMIT_PER_MINUTE);
+  const app = createApp(
+    runtime,
+    rateLimit,
+    existsSync(WEB_BUILD) ? WEB_BUILD : undefined,
+  );
 
   await migrate(database);
   await runtime.venueIndex.catchUp(database.db);
   await runtime.events.connect(database);
+  const hub = new Hub(runtime, rateLimit);
 
   return {
     runtime,
     handleRequest: app,
-    handleUpgrade: (_request, socket) => socket.destroy(),
+    handleUpgrade: (...upgrade) => void hub.accept(...upgrade),
     async close() {
+      hub.close();
       await runtime.events.close();
       await database.close();
     },

@@ -93,7 +93,5 @@ export function readSettings(
         .map((issue) => `${v.getDotPath(issue)} ${issue.message}`)
         .join('\n'),
     );
-  if (result.output.SMS_NUDGES && !result.output.PUBLIC_URL)
-    throw new SettingsError('SMS_NUDGES needs PUBLIC_URL for its links');
   return result.output;
 }

@@ -10,6 +10,8 @@ export async function serve(settings: Settings): Promise<void> {
     throw new SettingsError(
       'SMS_WEBHOOK_URL is not set, so nobody could get a sign-in code. To try the app without a gateway, run the demo.',
     );
+  if (settings.SMS_NUDGES && !settings.PUBLIC_URL)
+    throw new SettingsError('SMS_NUDGES needs PUBLIC_URL for its links');
 
   const log = createLog('info');
   const backend = await createBackend({

@@ -5,11 +5,11 @@ import express, { type Express } from 'express';
 import { ROUTES } from '../routes';
 import type { Route } from '../routes/route';
 import type { Runtime } from '../services/context';
+import type { RateLimit } from '../services/rate-limit';
 import { Refusal } from '../services/refusal';
 import { SettingsError } from '../settings';
 import { dispatch } from './dispatch';
 import { handleErrors } from './errors';
-import { createRateLimit } from './rate-limit';
 import { logRequests } from './request-log';
 import { securityHeaders } from './security';
 import { webApp } from './web-app';
@@ -30,7 +30,11 @@ function trustProxy(app: Express, setting: string): void {
   }
 }
 
-export function createApp(runtime: Runtime, webFolder?: string): Express {
+export function createApp(
+  runtime: Runtime,
+  rateLimit: RateLimit,
+  webFolder?: string,
+): Express {
   const { settings, log } = runtime;
   const app = express().disable('x-powered-by');
   trustProxy(app, settings.TRUST_PROXY);
@@ -42,7 +46,6 @@ export function createApp(runtime: Runtime, webFolder?: string): Express {
     cors({ maxAge: DAY / SECOND, exposedHeaders: 'Date, Retry-After' }),
   );
 
-  const rateLimit = createRateLimit(settings.RATE_LIMIT_PER_MINUTE);
   for (const route of ROUTES) {
     const method = route.method.toLowerCase() as Lowercase<Route['method']>;
     app[method](`/api${route.path}`, dispatch(runtime, rateLimit, route));

@@ -3,6 +3,7 @@ import type { Request, RequestHandler, Response } from 'express';
 import type { UserRow } from '../models/users';
 import type { Access, Route } from '../routes/route';
 import { reading, type Runtime } from '../services/context';
+import type { RateLimit } from '../services/rate-limit';
 import { Refusal } from '../services/refusal';
 import { digest } from '../services/secrets';
 import { authenticate, bearerToken } from '../services/sessions';
@@ -14,7 +15,6 @@ import {
   readIdempotencyKey,
   readParams,
 } from './input';
-import type { RateLimit } from './rate-limit';
 import { sendJson } from './send-json';
 
 function requireAccess(access: Access, user: UserRow | null): void {

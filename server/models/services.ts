@@ -1,6 +1,6 @@
 import type { Insertable, Updateable } from 'kysely';
 
-import { statement } from './statement';
+import { rowStatement, statement } from './statement';
 import type { Db, Row, Tables } from './tables';
 
 export type ServiceRow = Row<'services'>;
@@ -37,3 +37,27 @@ export function updateService(
     .returningAll()
     .executeTakeFirst();
 }
+
+/** Retired or not: a booking outlives its service. */
+export const findService = rowStatement(
+  (db, { id, venueId }: { id: string; venueId: string }) =>
+    db
+      .selectFrom('services')
+      .selectAll()
+      .where('id', '=', id)
+      .where('venueId', '=', venueId),
+);
+
+/** A service on offer, with all that its slots depend on. */
+export const findOffer = rowStatement(
+  (db, params: { serviceId: string; venueId: string }) =>
+    db
+      .selectFrom('services')
+      .innerJoin('venues', 'venues.id', 'services.venueId')
+      .select(['services.id as serviceId', 'durationMin', 'capacityPerSlot'])
+      .select(['timeZone', 'hours', 'specialHours', 'maxConcurrent'])
+      .select(['paused', 'suspended', 'closed'])
+      .where('services.id', '=', params.serviceId)
+      .where('venueId', '=', params.venueId)
+      .where('retired', '=', 0),
+);

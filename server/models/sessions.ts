@@ -1,6 +1,6 @@
 import type { Instant } from '@venue-booking/core';
 
-import { rowStatement } from './statement';
+import { isAmong, rowStatement, statement } from './statement';
 import type { Db, Row } from './tables';
 import type { UserRow } from './users';
 
@@ -39,3 +39,12 @@ export async function touchSession(
 export async function deleteSession(db: Db, tokenHash: string): Promise<void> {
   await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
 }
+
+export const liveSessionsAmong = statement(
+  (db, params: { tokenHashes: string; usedAfter: Instant }) =>
+    db
+      .selectFrom('sessions')
+      .select('tokenHash')
+      .where(isAmong(db, 'tokenHash', params.tokenHashes))
+      .where('lastUsedAt', '>', params.usedAfter),
+);

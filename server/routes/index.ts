@@ -1,9 +1,14 @@
+import { agendaRoutes } from './agenda';
 import { authRoutes } from './auth';
+import { bookingRoutes } from './bookings';
 import { businessRoutes } from './business';
+import { familyRoutes } from './family';
 import { meRoutes } from './me';
+import { notificationRoutes } from './notifications';
 import { openApiDocument } from './openapi';
 import { photoRoutes } from './photos';
 import { type Route, route } from './route';
+import { staffRoutes } from './staff';
 import { systemRoutes } from './system';
 import { teamRoutes } from './team';
 import { venueRoutes } from './venues';
@@ -16,6 +21,11 @@ export const ROUTES: readonly Route[] = [
   ...photoRoutes,
   ...authRoutes,
   ...meRoutes,
+  ...familyRoutes,
+  ...bookingRoutes,
+  ...notificationRoutes,
+  ...staffRoutes,
+  ...agendaRoutes,
   ...businessRoutes,
   ...teamRoutes,
   ...systemRoutes,

@@ -1,5 +1,11 @@
-import { pageQuery, venuesQuery } from '@venue-booking/core/schemas';
+import {
+  daysQuery,
+  pageQuery,
+  slotsQuery,
+  venuesQuery,
+} from '@venue-booking/core/schemas';
 
+import { listDays, listNextSlots, listSlots } from '../services/availability';
 import { getVenue, listReviews, listVenues } from '../services/venues';
 import { route } from './route';
 
@@ -21,5 +27,23 @@ export const venueRoutes = [
     query: pageQuery,
     handle: (context, { params, query }) =>
       listReviews(context, params.id, query),
+  }),
+  route('GET /venues/:id/slots', {
+    summary: "A service's slots on a date, free or taken",
+    access: 'public',
+    query: slotsQuery,
+    handle: (context, { params, query }) =>
+      listSlots(context, params.id, query),
+  }),
+  route('GET /venues/:id/days', {
+    summary: 'How many slots of a service are free on each of a run of dates',
+    access: 'public',
+    query: daysQuery,
+    handle: (context, { params, query }) => listDays(context, params.id, query),
+  }),
+  route('GET /venues/:id/next-slots', {
+    summary: "Each service's first few free times",
+    access: 'public',
+    handle: (context, { params }) => listNextSlots(context, params.id),
   }),
 ];

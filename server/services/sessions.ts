@@ -4,6 +4,7 @@ import {
   deleteSession,
   findSession,
   insertSession,
+  liveSessionsAmong,
   touchSession,
 } from '../models/sessions';
 import type { UserRow } from '../models/users';
@@ -55,4 +56,16 @@ export async function signOut(
 /** The token of an `Authorization` header; empty when there is none. */
 export function bearerToken(header = ''): string {
   return /^Bearer +(\S+)$/i.exec(header)?.[1] ?? '';
+}
+
+/** Which of these sessions have not ended. Asking does not count as a use. */
+export async function stillLive(
+  { db, now }: Context,
+  tokenHashes: string[],
+): Promise<Set<string>> {
+  const live = await liveSessionsAmong(db, {
+    tokenHashes: JSON.stringify(tokenHashes),
+    usedAfter: now - SESSION_LIFETIME,
+  });
+  return new Set(live.map(({ tokenHash }) => tokenHash));
 }

@@ -35,9 +35,10 @@ type VenueRefRow = Pick<
   | 'coverPhotoId'
 >;
 
-export function venueRef(venue: VenueRefRow): VenueRef {
+/** `id` is for a row that joins the venue to something with an id of its own. */
+export function venueRef(venue: VenueRefRow, id = venue.id): VenueRef {
   return {
-    id: venue.id,
+    id,
     name: { ar: venue.nameAr, en: venue.nameEn },
     category: venue.category,
     address: venue.address,

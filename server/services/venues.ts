@@ -14,11 +14,12 @@ import { servicesOf } from '../models/services';
 import {
   findVenue,
   isActive,
+  lockVenue,
   scheduleOf,
   type VenueRow,
   venuesWithIds,
 } from '../models/venues';
-import type { AsStaff, Context } from './context';
+import type { AsStaff, Context, Writing } from './context';
 import { pageOf, type PageQuery, pageRequest } from './paging';
 import { found, Refusal } from './refusal';
 import {
@@ -95,8 +96,7 @@ export async function getVenue(context: Context, id: string): Promise<Venue> {
 export async function getStaffVenue(
   context: Context & AsStaff,
 ): Promise<Venue> {
-  const venue = await findVenue(context.db, { id: context.user.venueId });
-  return describeVenue(context, found(venue));
+  return describeVenue(context, await workplace(context));
 }
 
 export async function listReviews(
@@ -108,4 +108,19 @@ export async function listReviews(
   const rows = await reviewsOf(db, { venueId, ...pageRequest(query, 'desc') });
   const { items, nextCursor } = pageOf(rows, query, (row) => row.createdAt);
   return { items: items.map(reviewView), nextCursor };
+}
+
+/** The venue that the caller works at, active or not. */
+export async function workplace({
+  db,
+  user,
+}: Context & AsStaff): Promise<VenueRow> {
+  return found(await findVenue(db, { id: user.venueId }));
+}
+
+export async function lockWorkplace({
+  db,
+  user,
+}: Writing & AsStaff): Promise<VenueRow> {
+  return found(await lockVenue(db, { id: user.venueId }));
 }

@@ -9,6 +9,7 @@ import { openPostgres } from '../../models/postgres';
 import { openSqlite } from '../../models/sqlite';
 import { findOrCreateUser, updateUser } from '../../models/users';
 import { transact } from '../../services/context';
+import { runDueJobs } from '../../services/jobs';
 import { startSession } from '../../services/sessions';
 import type { SmsSender, TextMessage } from '../../services/sms';
 import { readSettings } from '../../settings';
@@ -82,6 +83,7 @@ export async function startApi(dialect: DialectName, options: Options = {}) {
     setClock(instant: string | number) {
       now = new Date(instant).getTime();
     },
+    runJobs: () => runDueJobs(runtime),
 
     /** Registers `venueInput(changes)` under a new owner. */
     async venue(changes: object = {}) {

@@ -1,6 +1,6 @@
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
-import { rateLimited } from '../services/refusal';
+import { rateLimited } from './refusal';
 
 /** Counts one request by a user or an address, and refuses it when that is one too many. */
 export type RateLimit = (caller: string) => Promise<unknown>;

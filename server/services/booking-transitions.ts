@@ -1,0 +1,85 @@
+import {
+  type Actor,
+  type BookingAction,
+  decide,
+  type Transition,
+} from '@venue-booking/core';
+
+import { type BookingRow, saveBookingState } from '../models/bookings';
+import { staffOf } from '../models/users';
+import type { VenueRow } from '../models/venues';
+import { advance, asOf, type BookingChange } from './booking-state';
+import type { Context, Writing } from './context';
+import { notify } from './notifications';
+import { Refusal } from './refusal';
+
+/** The transition that the rules allow for this action now; otherwise their refusal is thrown. */
+export function permit(
+  { now }: Context,
+  { timeZone }: VenueRow,
+  booking: BookingRow,
+  action: BookingAction,
+  actor: Actor,
+): Transition {
+  const decision = decide({ ...booking, timeZone }, action, actor, now);
+  if (!decision.allowed) throw new Refusal(decision.refusal);
+  return decision.transition;
+}
+
+/** Writes the notifications of a change, and hints at it to the customer and the venue's staff. */
+export async function announce(
+  context: Writing,
+  booking: BookingRow,
+  notice: Transition['notify'],
+): Promise<void> {
+  const { id: bookingId, customerId, venueId, status } = booking;
+  const staff = (await staffOf(context.db, { venueId })).map(({ id }) => id);
+  if (notice) {
+    const [audience, kind] = notice;
+    await notify(context, audience === 'staff' ? staff : [customerId], {
+      kind,
+      audience,
+      venueId,
+      bookingId,
+      start: booking.proposedStart ?? booking.start,
+    });
+  }
+  context.emit({
+    name: 'bookingChanged',
+    to: [...new Set([customerId, ...staff])],
+    payload: { bookingId, status },
+  });
+}
+
+/** Every change of a booking's state ends here. The booking must have been read after its venue was locked. */
+export async function applyTransition<Booking extends BookingRow>(
+  context: Writing,
+  booking: Booking,
+  { action, actor, to, notify: notice }: Transition,
+  change?: BookingChange,
+): Promise<Booking> {
+  const next =
+    action === 'expire'
+      ? asOf(booking, context.now)
+      : advance(booking, { action, actor, status: to }, context.now, change);
+  await saveBookingState(context.db, next);
+  await announce(context, next, notice);
+  return next;
+}
+
+/** For what the system does in bulk: a booking that the action does not apply to is left alone. */
+export async function applyIfAllowed(
+  context: Writing,
+  { timeZone }: VenueRow,
+  booking: BookingRow,
+  action: BookingAction,
+): Promise<void> {
+  const decision = decide(
+    { ...booking, timeZone },
+    action,
+    'system',
+    context.now,
+  );
+  if (decision.allowed)
+    await applyTransition(context, booking, decision.transition);
+}

@@ -1,0 +1,119 @@
+import {
+  type BookingAction,
+  type Instant,
+  isProposable,
+  parseTicketPayload,
+  type Span,
+  spanFrom,
+  type StaffBooking,
+} from '@venue-booking/core';
+
+import { findService } from '../models/services';
+import {
+  findVenueBooking,
+  type VenueBookingRow,
+} from '../models/venue-bookings';
+import { scheduleOf, type VenueRow } from '../models/venues';
+import { requireRoom } from './availability';
+import type { BookingChange } from './booking-state';
+import { applyTransition, permit } from './booking-transitions';
+import { durationOf, staffBookingView } from './booking-views';
+import type { AsStaff, Writing } from './context';
+import { found, Refusal } from './refusal';
+import { digest } from './secrets';
+import { lockWorkplace } from './venues';
+
+type StaffWriting = Writing & AsStaff;
+
+/** An action's own checks, which run once the rules have allowed it, and what it changes besides the status. */
+type Details = (
+  venue: VenueRow,
+  booking: VenueBookingRow,
+) => Promise<BookingChange>;
+
+export async function answer(
+  context: StaffWriting,
+  id: string,
+  action: BookingAction,
+  details?: Details,
+): Promise<StaffBooking> {
+  const venue = await lockWorkplace(context);
+  const booking = found(
+    await findVenueBooking(context.db, { id, venueId: venue.id }),
+  );
+  const transition = permit(context, venue, booking, action, 'staff');
+  const change = await details?.(venue, booking);
+  const changed = await applyTransition(context, booking, transition, change);
+  return staffBookingView(context, venue, changed);
+}
+
+async function requireRoomFor(
+  context: StaffWriting,
+  venue: VenueRow,
+  { id, serviceId }: VenueBookingRow,
+  span: Span,
+): Promise<void> {
+  const service = await findService(context.db, {
+    id: serviceId,
+    venueId: venue.id,
+  });
+  await requireRoom(context, venue, found(service), span, id);
+}
+
+export function accept(
+  context: StaffWriting,
+  id: string,
+): Promise<StaffBooking> {
+  return answer(context, id, 'accept', async (venue, booking) => {
+    await requireRoomFor(context, venue, booking, booking);
+    return {};
+  });
+}
+
+export function turnDown(
+  context: StaffWriting,
+  id: string,
+  action: 'decline' | 'cancel',
+  declineReason: string | null,
+): Promise<StaffBooking> {
+  return answer(context, id, action, async () => ({ declineReason }));
+}
+
+export function propose(
+  context: StaffWriting,
+  id: string,
+  proposedStart: Instant,
+): Promise<StaffBooking> {
+  return answer(context, id, 'propose', async (venue, booking) => {
+    const duration = durationOf(booking);
+    if (!isProposable(scheduleOf(venue), duration, proposedStart, context.now))
+      throw new Refusal('not_a_slot');
+    await requireRoomFor(
+      context,
+      venue,
+      booking,
+      spanFrom(proposedStart, duration),
+    );
+    return { proposedStart };
+  });
+}
+
+export async function scanTicket(
+  context: StaffWriting,
+  payload: string,
+): Promise<StaffBooking> {
+  const venue = await lockWorkplace(context);
+  const ticket = parseTicketPayload(payload);
+  const booking =
+    ticket &&
+    (await findVenueBooking(context.db, {
+      id: ticket.bookingId,
+      venueId: venue.id,
+    }));
+  // Comparing digests keeps the time taken from saying how much of a code was right.
+  if (!booking || digest(booking.ticketCode) !== digest(ticket.ticketCode))
+    throw new Refusal('ticket_not_valid');
+  if (booking.status === 'completed') throw new Refusal('ticket_used');
+  if (booking.status !== 'confirmed') throw new Refusal('ticket_not_valid');
+  return answer(context, booking.id, 'scan');
+}
