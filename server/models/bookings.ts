@@ -157,3 +157,22 @@ export function bookingsDue(
     .limit(100)
     .execute();
 }
+
+/** A customer's or a venue's bookings that await an answer or have yet to start. */
+export function openBookingsOf(
+  db: Db,
+  party: { customerId: string } | { venueId: string },
+  now: Instant,
+): Promise<BookingRow[]> {
+  return db
+    .selectFrom('bookings')
+    .selectAll()
+    .where((eb) => eb.and(party))
+    .where((eb) =>
+      eb('expiresAt', '>', now).or(
+        eb('status', '=', 'confirmed').and('start', '>', now),
+      ),
+    )
+    .orderBy('start')
+    .execute();
+}

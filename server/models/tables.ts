@@ -191,7 +191,6 @@ interface QueueTickets {
   number: number;
   status: QueueStatus;
   atDesk: Generated<Flag>;
-  toldNear: Generated<Flag>;
   /** When it ends as a leftover. Set only while it is waiting or called. */
   expiresAt: Instant | null;
   createdAt: Instant;

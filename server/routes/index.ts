@@ -7,6 +7,8 @@ import { meRoutes } from './me';
 import { notificationRoutes } from './notifications';
 import { openApiDocument } from './openapi';
 import { photoRoutes } from './photos';
+import { queueRoutes } from './queue';
+import { reviewRoutes } from './reviews';
 import { type Route, route } from './route';
 import { staffRoutes } from './staff';
 import { systemRoutes } from './system';
@@ -26,6 +28,8 @@ export const ROUTES: readonly Route[] = [
   ...notificationRoutes,
   ...staffRoutes,
   ...agendaRoutes,
+  ...queueRoutes,
+  ...reviewRoutes,
   ...businessRoutes,
   ...teamRoutes,
   ...systemRoutes,

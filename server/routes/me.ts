@@ -1,5 +1,6 @@
 import { profileChange } from '@venue-booking/core/schemas';
 
+import { deleteAccount } from '../services/account-deletion';
 import { changeProfile, userView } from '../services/profile';
 import { route } from './route';
 
@@ -14,5 +15,11 @@ export const meRoutes = [
     access: 'user',
     body: profileChange,
     handle: (context, { body }) => changeProfile(context, body),
+  }),
+  route('DELETE /me', {
+    summary: 'Delete the account, cancelling its future bookings',
+    access: 'user',
+    status: 204,
+    handle: deleteAccount,
   }),
 ];

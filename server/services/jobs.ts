@@ -9,11 +9,18 @@ import { recordExpiries, sendReminders } from './booking-jobs';
 import type { Runtime } from './context';
 import { sendNudges } from './nudges';
 import { prune } from './pruning';
+import { endLeftovers } from './queue-line';
 
 /** Every process runs every job, so each must be safe to run twice at once. True asks to be run again for the next batch. */
 type Job = (runtime: Runtime) => Promise<boolean | void>;
 
-const JOBS: Job[] = [recordExpiries, sendReminders, sendNudges, prune];
+const JOBS: Job[] = [
+  recordExpiries,
+  sendReminders,
+  endLeftovers,
+  sendNudges,
+  prune,
+];
 
 const PAUSE = 5 * SECOND;
 

@@ -6,6 +6,7 @@ import { type Flag, flag } from '../models/tables';
 import { findVenue, updateVenue, type VenueRow } from '../models/venues';
 import type { AsStaff, Context, Writing } from './context';
 import { readPhone } from './phones';
+import { followHours } from './queue-line';
 import { found } from './refusal';
 import { describeVenue } from './venues';
 
@@ -47,5 +48,6 @@ export async function changeVenue(
     acceptsQueue: flagIfGiven(acceptsQueue),
     paused: flagIfGiven(paused),
   });
+  await followHours(context, venue);
   return ownedVenueView(context, venue);
 }

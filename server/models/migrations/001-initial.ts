@@ -188,7 +188,6 @@ export async function up(
       number integer not null,
       status text not null,
       "atDesk" integer not null default 0,
-      "toldNear" integer not null default 0,
       "expiresAt" bigint,
       "createdAt" bigint not null,
       unique ("venueId", day, number)
