@@ -62,7 +62,7 @@ export function parseAmount(
     .replace('٫', '.')
     .replace(/،/g, ',');
   // In dinars, "12,500" is twelve and a half to some and twelve thousand to others.
-  if (decimals === 3 && /^\d{1,3},\d{3}$/.test(figure))
+  if (decimals === 3 && /^[1-9]\d{0,2},\d{3}$/.test(figure))
     return 'ambiguous_amount';
 
   const hasThousands = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/.test(figure);
