@@ -1,6 +1,6 @@
 import type { Locale } from '@venue-booking/core';
 import { I18n } from 'i18n-js';
-import { ar as arabicPluralForm } from 'make-plural/cardinals';
+import { ar as arabicPluralForm } from 'make-plural';
 
 import { ar } from '@/locales/ar';
 import { en } from '@/locales/en';

@@ -1,11 +1,36 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 
 import { tokenVault } from '@/services/device/token-vault';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// A phone ends an app's timers and calls along with it. Here they would run on into the next test.
+const { fetch, setTimeout } = globalThis;
+const timers = [];
+let currentTest = {};
+
+globalThis.setTimeout = (...args) => {
+  timers.push(setTimeout(...args));
+  return timers.at(-1);
+};
+
+globalThis.fetch = (...args) => {
+  const caller = currentTest;
+  return fetch(...args).finally(() => caller !== currentTest && new Promise(() => {}));
+};
+
 beforeEach(async () => {
   await AsyncStorage.clear();
   await tokenVault.write(null);
+});
+
+afterEach(() => {
+  cleanup();
+  currentTest = {};
+});
+
+afterAll(() => {
+  timers.forEach(clearTimeout);
+  globalThis.setTimeout = () => 0;
 });

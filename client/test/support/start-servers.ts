@@ -11,4 +11,6 @@ export default async function startServers({ maxWorkers }) {
   process.env.STAND_IN_URLS = globalThis.standIns
     .map(({ url }) => url)
     .join(' ');
+  // Expo's own fetch needs a phone; this leaves Node's in its place.
+  process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 }
