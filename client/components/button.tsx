@@ -9,7 +9,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
-interface ButtonProps extends Omit<TouchableProps, 'children'> {
+export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: IconName;
   variant?:

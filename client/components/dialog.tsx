@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLanguage } from '@/hooks/use-language';
 import { useSessionStatus } from '@/hooks/use-session';
+import { resumeToast } from '@/services/toast';
 import { colors, radius, space } from '@/theme';
 
 import { DirectionRoot } from './direction-root';
@@ -36,6 +37,7 @@ export function Dialog({
 }: DialogProps): ReactElement | null {
   const { t } = useLanguage();
   const insets = useSafeAreaInsets();
+  useEffect(() => resumeToast, []);
   // A modal would cover the sign-in screen that an expired session brings up.
   if (useSessionStatus() === 'expired') return null;
 

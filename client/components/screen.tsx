@@ -17,6 +17,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLanguage } from '@/hooks/use-language';
+import { useWaitingCount } from '@/hooks/use-waiting-count';
 
 import { IconButton } from './icon-button';
 import { Row } from './layout';
@@ -63,7 +64,7 @@ export function Screen({
   scrollRef,
   children,
 }: ScreenProps): ReactElement {
-  const { t } = useLanguage();
+  const { t, digits } = useLanguage();
   const navigation = use(NavigationContext);
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
@@ -71,9 +72,14 @@ export function Screen({
   const usualBack = inTabs ? null : () => navigation?.goBack();
   const handleBack = onBack === undefined ? usualBack : onBack;
 
+  const waiting = useWaitingCount();
+  const tabTitle =
+    waiting > 0
+      ? `(${digits(String(waiting))}) ${documentTitle}`
+      : documentTitle;
   useEffect(
-    () => navigation?.setOptions({ title: documentTitle }),
-    [navigation, documentTitle],
+    () => navigation?.setOptions({ title: tabTitle }),
+    [navigation, tabTitle],
   );
 
   return (

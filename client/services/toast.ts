@@ -1,4 +1,5 @@
-import Toast from 'react-native-toast-message';
+import { type Instant, SECOND } from '@venue-booking/core';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 export type ToastKind = 'success' | 'error' | 'info';
 
@@ -7,19 +8,32 @@ interface ToastOptions {
   onPress?: () => void;
 }
 
+const SHOWN_FOR = 5 * SECOND;
+
+let latest: { toast: ToastShowParams; until: Instant } | null = null;
+
 export function showToast(
   kind: ToastKind,
   message: string,
   { detail, onPress }: ToastOptions = {},
 ): void {
-  Toast.show({
+  const toast = {
     type: kind,
     text1: message,
     text2: detail,
-    visibilityTime: 5000,
+    visibilityTime: SHOWN_FOR,
     onPress: () => {
+      latest = null;
       Toast.hide();
       onPress?.();
     },
-  });
+  };
+  latest = { toast, until: Date.now() + SHOWN_FOR };
+  Toast.show(toast);
+}
+
+/** A toast shows in the topmost dialog. When that closes, this carries the toast on beneath it. */
+export function resumeToast(): void {
+  if (latest && latest.until > Date.now())
+    Toast.show({ ...latest.toast, visibilityTime: latest.until - Date.now() });
 }

@@ -9,6 +9,11 @@ import { DeleteAccountScreen } from '../customer/profile/delete-account';
 import { PrivacyScreen } from '../customer/profile/privacy';
 import { NotFoundScreen } from '../not-found';
 import { CustomerTabs } from './customer-tabs';
+import { lazyScreen } from './lazy-screen';
+
+const StaffScreen = lazyScreen(
+  async () => (await import('../staff/staff-tabs')).StaffScreen,
+);
 
 const Stack = createNativeStackNavigator<Screens>();
 
@@ -16,6 +21,8 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Customer" component={CustomerTabs} />
+
+      <Stack.Screen name="Staff" component={StaffScreen} />
 
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen

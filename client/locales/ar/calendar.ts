@@ -13,6 +13,10 @@ export const calendar = {
   previousMonth: 'الشهر السابق',
   nextMonth: 'الشهر التالي',
   mark: { free: 'متاح', full: 'ممتلئ', over: 'انتهى', closed: 'مغلق' },
+  choose: 'اختيار',
+  changeDate: 'تغيير التاريخ: %{date}',
+  time: 'الوقت',
+  timeFormat: 'اكتب الوقت بنظام 24 ساعة، مثل 18:30.',
   occasion: {
     ramadan: 'رمضان',
     eid_al_fitr: 'عيد الفطر',

@@ -5,6 +5,7 @@ import { calendar } from './calendar';
 import { common } from './common';
 import { errors, fieldErrors } from './errors';
 import { profile } from './profile';
+import { staff } from './staff';
 import { terms } from './terms';
 import { units } from './units';
 
@@ -15,6 +16,7 @@ export const ar: InArabic<typeof en> = {
   errors,
   fieldErrors,
   profile,
+  staff,
   terms,
   units,
 };

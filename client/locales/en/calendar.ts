@@ -13,6 +13,10 @@ export const calendar = {
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   mark: { free: 'Available', full: 'Full', over: 'Ended', closed: 'Closed' },
+  choose: 'Choose',
+  changeDate: 'Change the date: %{date}',
+  time: 'Time',
+  timeFormat: 'Type a time on the 24-hour clock, such as 18:30.',
   occasion: {
     ramadan: 'Ramadan',
     eid_al_fitr: 'Eid al-Fitr',

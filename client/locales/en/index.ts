@@ -3,6 +3,7 @@ import { calendar } from './calendar';
 import { common } from './common';
 import { errors, fieldErrors } from './errors';
 import { profile } from './profile';
+import { staff } from './staff';
 import { terms } from './terms';
 import { units } from './units';
 
@@ -13,6 +14,7 @@ export const en = {
   errors,
   fieldErrors,
   profile,
+  staff,
   terms,
   units,
 } as const;

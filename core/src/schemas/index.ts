@@ -5,3 +5,4 @@ export { id, instant, pageQuery } from './fields';
 export * from './parse';
 export * from './staff';
 export * from './venues';
+export { clockTime } from './fields';
