@@ -1,7 +1,15 @@
+import { useAnnouncements } from '@/hooks/notifications/use-announcements';
+import { useReadOnSight } from '@/hooks/notifications/use-read-on-sight';
+import { useSystemBadge } from '@/hooks/notifications/use-system-badge';
 import { useAccountSync } from '@/hooks/use-account-sync';
+import { useLiveUpdates } from '@/hooks/use-live-updates';
 
 /** Runs what must go on whichever screen is open, apart from the screens so that it never renders them. */
 export function BackgroundWork(): null {
   useAccountSync();
+  useLiveUpdates();
+  useAnnouncements();
+  useReadOnSight();
+  useSystemBadge();
   return null;
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { TabBar, tabOptions } from '@/components/tab-bar';
+import { useUnread } from '@/hooks/notifications/use-unread';
 import { useLanguage } from '@/hooks/use-language';
 import type { CustomerTabs as Tabs } from '@/services/navigation';
 
@@ -13,6 +14,7 @@ const Tab = createBottomTabNavigator<Tabs>();
 
 export function CustomerTabs(): ReactElement {
   const { t } = useLanguage();
+  const unread = useUnread().filter(({ audience }) => audience === 'customer');
   return (
     <Tab.Navigator
       backBehavior="history"
@@ -28,7 +30,11 @@ export function CustomerTabs(): ReactElement {
         name="Bookings"
         component={NotFoundScreen}
         layout={signInLayout('bookings')}
-        options={tabOptions(t('common.tabs.bookings'), 'calendar')}
+        options={tabOptions(
+          t('common.tabs.bookings'),
+          'calendar',
+          unread.length,
+        )}
       />
 
       <Tab.Screen

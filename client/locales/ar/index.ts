@@ -6,6 +6,7 @@ import { common } from './common';
 import { errors, fieldErrors } from './errors';
 import { profile } from './profile';
 import { staff } from './staff';
+import { notifications } from './notifications';
 import { terms } from './terms';
 import { units } from './units';
 
@@ -17,6 +18,7 @@ export const ar: InArabic<typeof en> = {
   fieldErrors,
   profile,
   staff,
+  notifications,
   terms,
   units,
 };

@@ -4,6 +4,7 @@ import { common } from './common';
 import { errors, fieldErrors } from './errors';
 import { profile } from './profile';
 import { staff } from './staff';
+import { notifications } from './notifications';
 import { terms } from './terms';
 import { units } from './units';
 
@@ -15,6 +16,7 @@ export const en = {
   fieldErrors,
   profile,
   staff,
+  notifications,
   terms,
   units,
 } as const;

@@ -1,8 +1,10 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
+import { alertsSlice } from './alerts';
 import { signedOut, userReceived, userReducer } from './session';
 
 const slices = combineReducers({
+  alerts: alertsSlice.reducer,
   user: userReducer,
 });
 

@@ -3,6 +3,8 @@ import { cleanup, configure } from '@testing-library/react-native';
 
 import { tokenVault } from '@/services/device/token-vault';
 
+import { notificationCentre } from './notification-centre';
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // A phone ends an app's timers and calls along with it. Here they would run on into the next test.
@@ -21,6 +23,7 @@ globalThis.fetch = (...args) => {
 };
 
 beforeEach(async () => {
+  notificationCentre.reset();
   await AsyncStorage.clear();
   await tokenVault.write(null);
 });

@@ -30,6 +30,11 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageCode: 'en' }]),
 }));
 
+jest.mock(
+  'expo-notifications',
+  () => require('./notification-centre').expoNotifications,
+);
+
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {

@@ -1,0 +1,18 @@
+export const notifications = {
+  title: 'Notifications',
+  channel: 'Bookings and queues',
+  kinds: {
+    accepted: 'Your request was accepted',
+    declined: 'Your request was declined',
+    proposed: 'The venue suggests another time',
+    expired: 'Your request has expired',
+    cancelled: 'The venue cancelled your booking',
+    reminder: 'Reminder: open your booking to check it before you go',
+    requested: 'New booking request',
+    proposal_accepted: 'A customer accepted the time you offered',
+    proposal_declined: 'A customer declined the time you offered',
+    queue_near: 'Number %{number}: your turn is near',
+    queue_called: 'Number %{number} has been called',
+  },
+  cancelledByCustomer: 'A customer cancelled a booking',
+} as const;

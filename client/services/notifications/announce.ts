@@ -1,0 +1,76 @@
+import { HOUR, type Notification } from '@venue-booking/core';
+
+import { currentTime } from '@/services/clock';
+import { alerts } from '@/services/device/alerts';
+import { tapFeedback } from '@/services/device/haptics';
+import type { RootState } from '@/services/store/reducer';
+import { selectUser } from '@/services/store/session';
+import { selectLanguage } from '@/services/store/settings';
+import { showToast } from '@/services/toast';
+
+import {
+  currentView,
+  destinationOf,
+  isShownBy,
+  openDestination,
+} from './destinations';
+import { detailOf, headlineOf } from './wording';
+
+/** By then, "your number is called" would only mislead. */
+const QUEUE_NEWS_LASTS = HOUR;
+
+export const selectInForeground = (state: RootState): boolean =>
+  state.api.config.focused;
+
+/** One alert for each booking or queue, so that later news replaces earlier. */
+export function alertIdOf({
+  audience,
+  bookingId,
+  venueId,
+}: Notification): string {
+  return `${audience}:${bookingId ?? venueId}`;
+}
+
+function isStillNews(message: Notification, state: RootState): boolean {
+  const { kind, bookingId, start, createdAt } = message;
+  if (bookingId === null)
+    return currentTime() < Date.parse(createdAt) + QUEUE_NEWS_LASTS;
+  if (kind !== 'reminder' || start === null) return true;
+  return (
+    currentTime() < Date.parse(start) &&
+    !state.personal.alerts.remindedHere.includes(bookingId)
+  );
+}
+
+/** Tells the person of one notification: by a toast in the open app, and by the system's alert. */
+export async function announce(
+  message: Notification,
+  state: RootState,
+): Promise<void> {
+  if (!selectUser(state)?.notificationsOn || !isStillNews(message, state))
+    return;
+
+  const language = selectLanguage(state);
+  const title = language.digits(headlineOf(message, language));
+  const body = language.digits(detailOf(message, language));
+  const destination = destinationOf(message);
+
+  if (selectInForeground(state)) {
+    const view = currentView();
+    const inView = view !== null && isShownBy(view, message);
+    // A new request or a called number is the very thing on its screen, which a toast would cover.
+    const wouldCover =
+      inView && (view.screen === 'Queue' || message.kind === 'requested');
+
+    tapFeedback('success');
+    if (!wouldCover)
+      showToast('info', title, {
+        detail: body,
+        onPress: () => openDestination(destination),
+      });
+    if (inView) return;
+  }
+
+  if ((await alerts.permission()) === 'granted')
+    await alerts.show({ id: alertIdOf(message), title, body, destination });
+}
