@@ -7,6 +7,7 @@ import { errors, fieldErrors } from './errors';
 import { profile } from './profile';
 import { staff } from './staff';
 import { notifications } from './notifications';
+import { queue } from './queue';
 import { terms } from './terms';
 import { units } from './units';
 
@@ -19,6 +20,7 @@ export const ar: InArabic<typeof en> = {
   profile,
   staff,
   notifications,
+  queue,
   terms,
   units,
 };

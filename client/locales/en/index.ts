@@ -5,6 +5,7 @@ import { errors, fieldErrors } from './errors';
 import { profile } from './profile';
 import { staff } from './staff';
 import { notifications } from './notifications';
+import { queue } from './queue';
 import { terms } from './terms';
 import { units } from './units';
 
@@ -17,6 +18,7 @@ export const en = {
   profile,
   staff,
   notifications,
+  queue,
   terms,
   units,
 } as const;

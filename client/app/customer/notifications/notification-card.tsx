@@ -1,0 +1,77 @@
+import type { Notification, NotificationKind } from '@venue-booking/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/card';
+import { DualDate } from '@/components/dual-date';
+import { Icon, type IconName } from '@/components/icon';
+import { Row, Stack } from '@/components/layout';
+import { Tag } from '@/components/tag';
+import { Text } from '@/components/text';
+import { useLanguage } from '@/hooks/use-language';
+import {
+  destinationOf,
+  openDestination,
+} from '@/services/notifications/destinations';
+import { headlineOf } from '@/services/notifications/wording';
+import { radius, type Tone, tones } from '@/theme';
+
+const LOOKS: Record<NotificationKind, [IconName, Tone]> = {
+  accepted: ['check-circle', 'green'],
+  declined: ['x-circle', 'danger'],
+  proposed: ['clock', 'indigo'],
+  expired: ['clock', 'neutral'],
+  cancelled: ['x-circle', 'danger'],
+  reminder: ['bell', 'blue'],
+  requested: ['inbox', 'warning'],
+  proposal_accepted: ['check-circle', 'green'],
+  proposal_declined: ['x-circle', 'danger'],
+  queue_near: ['users', 'blue'],
+  queue_called: ['volume-2', 'green'],
+};
+
+interface NotificationCardProps {
+  notification: Notification;
+  isNew: boolean;
+}
+
+export function NotificationCard({
+  notification,
+  isNew,
+}: NotificationCardProps): ReactElement {
+  const language = useLanguage();
+  const { kind, venueName, start, createdAt, timeZone } = notification;
+  const [icon, tone] = LOOKS[kind];
+
+  return (
+    <Card onPress={() => openDestination(destinationOf(notification))}>
+      <Row gap="md" align="flex-start">
+        <View style={[styles.square, { backgroundColor: tones[tone].tint }]}>
+          <Icon name={icon} color={tones[tone].color} />
+        </View>
+        <Stack fill gap="xs">
+          <Row wrap justify="space-between">
+            <Text variant="label">{headlineOf(notification, language)}</Text>
+            {isNew && <Tag label={language.t('notifications.new')} />}
+          </Row>
+          <Text userText>{venueName[language.locale]}</Text>
+          <DualDate
+            variant="caption"
+            at={start ?? createdAt}
+            timeZone={timeZone}
+          />
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  square: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.default,
+  },
+});

@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/button';
+import { ConfirmDialog } from '@/components/confirm-dialog';
+import { useFailureToast } from '@/hooks/use-failure-toast';
+import { useLanguage } from '@/hooks/use-language';
+import { useLeaveQueueMutation } from '@/services/api/queue';
+
+interface LeaveButtonProps {
+  venueId: string;
+  number: number;
+}
+
+export function LeaveButton({
+  venueId,
+  number,
+}: LeaveButtonProps): ReactElement {
+  const { t } = useLanguage();
+  const toastFailure = useFailureToast();
+  const [leaveQueue, { isLoading }] = useLeaveQueueMutation();
+  const [asking, setAsking] = useState(false);
+
+  async function handleConfirm(): Promise<void> {
+    await leaveQueue(venueId).unwrap().catch(toastFailure);
+    setAsking(false);
+  }
+
+  return (
+    <>
+      <Button
+        variant="dangerTinted"
+        size="large"
+        label={t('queue.leave')}
+        needsConnection
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ConfirmDialog
+          title={t('queue.leaveTitle')}
+          message={t('queue.leaveWarning', { number })}
+          confirmLabel={t('queue.leave')}
+          keepLabel={t('queue.stay')}
+          busy={isLoading}
+          onConfirm={handleConfirm}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
