@@ -23,20 +23,27 @@ export const insertNotification = statement(
 );
 
 /** Newest first. */
-export const notificationsOf = statement(
-  (db, params: PageRequest & { userId: string }) =>
-    db
-      .selectFrom('notifications')
-      .innerJoin('venues', 'venues.id', 'notifications.venueId')
-      .selectAll('notifications')
-      .select(['nameAr', 'nameEn', 'timeZone'])
-      .where('userId', '=', params.userId)
-      .where(
-        isPast(['notifications.createdAt', 'notifications.id'], 'desc', params),
-      )
-      .orderBy('notifications.createdAt', 'desc')
-      .orderBy('notifications.id', 'desc')
-      .limit(params.limit),
+const pageOfNotifications = (
+  db: Db,
+  params: PageRequest & { userId: string },
+) =>
+  db
+    .selectFrom('notifications')
+    .innerJoin('venues', 'venues.id', 'notifications.venueId')
+    .selectAll('notifications')
+    .select(['nameAr', 'nameEn', 'timeZone'])
+    .where('userId', '=', params.userId)
+    .where(
+      isPast(['notifications.createdAt', 'notifications.id'], 'desc', params),
+    )
+    .orderBy('notifications.createdAt', 'desc')
+    .orderBy('notifications.id', 'desc')
+    .limit(params.limit);
+
+export const notificationsOf = statement(pageOfNotifications);
+
+export const unreadNotificationsOf: typeof notificationsOf = statement(
+  (db, params) => pageOfNotifications(db, params).where('readAt', 'is', null),
 );
 
 export const countUnread = rowStatement((db, { userId }: { userId: string }) =>

@@ -1,4 +1,7 @@
-import { notificationsRead, pageQuery } from '@venue-booking/core/schemas';
+import {
+  notificationsQuery,
+  notificationsRead,
+} from '@venue-booking/core/schemas';
 
 import { negotiate } from '../live/negotiation';
 import {
@@ -11,7 +14,7 @@ export const notificationRoutes = [
   route('GET /notifications', {
     summary: 'Notifications, newest first, and how many are unread',
     access: 'user',
-    query: pageQuery,
+    query: notificationsQuery,
     handle: (context, { query }) => listNotifications(context, query),
   }),
   route('POST /notifications/read', {

@@ -6,6 +6,7 @@ import {
   markRead,
   type NotificationRow,
   notificationsOf,
+  unreadNotificationsOf,
 } from '../models/notifications';
 import { newId } from '../models/tables';
 import type { AsUser, Context, Writing } from './context';
@@ -40,10 +41,11 @@ export async function notify(
 
 export async function listNotifications(
   { db, user }: Context & AsUser,
-  query: PageQuery,
+  query: PageQuery & { unread?: 'true' | undefined },
 ): Promise<NotificationPage> {
   const userId = user.id;
-  const rows = await notificationsOf(db, {
+  const find = query.unread ? unreadNotificationsOf : notificationsOf;
+  const rows = await find(db, {
     userId,
     ...pageRequest(query, 'desc'),
   });

@@ -5,8 +5,10 @@ import type { Screens } from '@/services/navigation';
 
 import { SignInScreen } from '../auth/sign-in';
 import { signInLayout } from '../auth/sign-in-gate';
+import { NotificationsScreen } from '../customer/notifications/notifications';
 import { DeleteAccountScreen } from '../customer/profile/delete-account';
 import { PrivacyScreen } from '../customer/profile/privacy';
+import { QueueScreen } from '../customer/queue/queue';
 import { NotFoundScreen } from '../not-found';
 import { CustomerTabs } from './customer-tabs';
 import { lazyScreen } from './lazy-screen';
@@ -23,6 +25,12 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Customer" component={CustomerTabs} />
 
       <Stack.Screen name="Staff" component={StaffScreen} />
+      <Stack.Screen name="Queue" component={QueueScreen} />
+      <Stack.Screen
+        name="Notifications"
+        component={NotificationsScreen}
+        layout={signInLayout('bookings')}
+      />
 
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen

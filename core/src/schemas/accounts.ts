@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { LIMITS } from '../limits';
 import { LOCALES, RELATIONS } from '../vocabulary';
-import { figure, id, line, wholeNumber } from './fields';
+import { figure, id, line, pageFields, wholeNumber } from './fields';
 
 /** Only its shape: the server, which carries the numbering plans, decides whether it is real. */
 export const phone = v.pipe(
@@ -40,6 +40,12 @@ export const newFamilyMember = v.object({
 });
 
 export const familyMemberChange = v.partial(newFamilyMember);
+
+export const notificationsQuery = v.object({
+  ...pageFields,
+  /** Leaves out those already read. */
+  unread: v.optional(v.literal('true')),
+});
 
 export const notificationsRead = v.object({
   ids: v.pipe(v.array(id), v.maxLength(LIMITS.largestPage)),

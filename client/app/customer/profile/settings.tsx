@@ -1,8 +1,10 @@
 import { toArabicIndicDigits } from '@venue-booking/core';
 import type { ReactElement } from 'react';
 
+import { AlertPermissionNotice } from '@/components/alert-permission-notice';
 import { MenuRow } from '@/components/menu-row';
 import { Toggle } from '@/components/toggle';
+import { usePushGateway } from '@/hooks/notifications/use-push-gateway';
 import { useFailureToast } from '@/hooks/use-failure-toast';
 import { useLanguage } from '@/hooks/use-language';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -14,20 +16,27 @@ export function NotificationsSetting({ on }: { on: boolean }): ReactElement {
   const toastFailure = useFailureToast();
   const [updateMe, { isLoading }] = useUpdateMeMutation();
   const shown = isLoading ? !on : on;
+  const gateway = usePushGateway();
+
+  function handlePress(): void {
+    if (!on) void gateway.register();
+    updateMe({ notificationsOn: !on }).unwrap().catch(toastFailure);
+  }
 
   return (
-    <MenuRow
-      role="switch"
-      aria-checked={shown}
-      icon="bell"
-      tone="warning"
-      label={t('profile.notifications')}
-      detail={t('profile.notificationsDetail')}
-      trailing={<Toggle on={shown} />}
-      onPress={() =>
-        updateMe({ notificationsOn: !on }).unwrap().catch(toastFailure)
-      }
-    />
+    <>
+      <MenuRow
+        role="switch"
+        aria-checked={shown}
+        icon="bell"
+        tone="warning"
+        label={t('profile.notifications')}
+        detail={t('profile.notificationsDetail')}
+        trailing={<Toggle on={shown} />}
+        onPress={handlePress}
+      />
+      <AlertPermissionNotice />
+    </>
   );
 }
 
