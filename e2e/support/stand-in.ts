@@ -122,11 +122,8 @@ export function standInAt(url) {
     codeFor,
     signIn,
 
-    async reset({ sample = false } = {}) {
-      await call('POST', '/stand-in/reset', { sample });
-      // Sample requests are made for the real time, so they need the real clock.
-      if (!sample) await setClock(NOW);
-    },
+    reset: ({ sample = false } = {}) =>
+      call('POST', '/stand-in/reset', { sample, now: NOW }),
 
     fault: (method, path, fault, times = 1) =>
       call('POST', '/stand-in/faults', { method, path, fault, times }),
