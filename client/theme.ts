@@ -40,6 +40,14 @@ export const statusColors: Record<BookingStatus, string> = {
   expired: colors.muted,
 };
 
+export const mapColors = {
+  water: '#CFE3FB',
+  land: '#F7F5F0',
+  coast: '#B4CFF0',
+  guide: '#D6D3CB',
+  halo: 'rgba(37, 99, 235, 0.16)',
+} as const;
+
 export type FontWeight = 'regular' | 'semibold' | 'bold';
 
 export const typeScale = {
@@ -82,5 +90,6 @@ export const sizes = {
 
 export const shadows = {
   card: '0 1px 4px rgba(17, 24, 39, 0.06)',
+  pin: '0 1px 3px rgba(17, 24, 39, 0.3)',
   floating: '0 6px 20px rgba(17, 24, 39, 0.18)',
 } as const;

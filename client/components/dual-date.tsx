@@ -17,6 +17,8 @@ type Subject =
 type DualDateProps = Subject & {
   /** `caption` is one small line; `stacked` sets the time large above the dates. */
   variant?: 'regular' | 'caption' | 'stacked';
+  /** Given, a `caption` drops the years and starts with "Today", "Tomorrow" or the weekday. */
+  today?: LocalDate;
   align?: 'start' | 'center' | 'end';
   color?: string;
 };
@@ -29,6 +31,7 @@ const present = (
 /** Every date that the app shows: Gregorian and Hijri together, in the venue's zone. */
 export function DualDate({
   variant = 'regular',
+  today,
   align,
   color,
   ...subject
@@ -52,9 +55,16 @@ export function DualDate({
   const zoneNote = timed ? dates.zoneNote(subject.at, subject.timeZone) : null;
 
   if (variant === 'caption') {
+    const shown = today
+      ? days.flatMap((day) => [
+          dates.relativeDay(day, today),
+          dates.gregorianDay(day),
+          dates.hijriDay(day),
+        ])
+      : [gregorian, hijri];
     return (
       <Text variant="caption" align={align} color={color}>
-        {present([gregorian, hijri, present([time, zoneNote], ' ')], ' · ')}
+        {present([...shown, present([time, zoneNote], ' ')], ' · ')}
       </Text>
     );
   }

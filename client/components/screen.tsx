@@ -16,6 +16,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useLanguage } from '@/hooks/use-language';
 import { useWaitingCount } from '@/hooks/use-waiting-count';
 
@@ -31,7 +32,7 @@ interface ScreenProps {
   documentTitle?: string;
   /** For a page whose content carries its own heading. */
   hideTitle?: boolean;
-  /** Replaces the back arrow's usual step back; null hides the arrow. */
+  /** Replaces the usual step back, for the arrow and Android's button; null hides the arrow. */
   onBack?: (() => void) | null;
   actions?: ReactNode;
   /** Pinned under the content, and above the keyboard. */
@@ -71,6 +72,7 @@ export function Screen({
   const column = [styles.column, wide && styles.columnWide];
   const usualBack = inTabs ? null : () => navigation?.goBack();
   const handleBack = onBack === undefined ? usualBack : onBack;
+  useHardwareBack(onBack);
 
   const waiting = useWaitingCount();
   const tabTitle =

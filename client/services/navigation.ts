@@ -5,8 +5,11 @@ import {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { IsoInstant, LocalDate } from '@venue-booking/core';
 
+/** The search and the category, kept in the address so that they outlast a reload. */
+export type FilterParams = { q?: string; category?: string } | undefined;
+
 export type CustomerTabs = {
-  Home: undefined;
+  Home: FilterParams;
   Bookings: undefined;
   Profile: undefined;
 };
@@ -20,7 +23,7 @@ export type StaffTabs = {
 
 export type Screens = {
   Customer: NavigatorScreenParams<CustomerTabs> | undefined;
-  Map: undefined;
+  Map: FilterParams;
   Venue: { venueId: string };
   BookingForm: { venueId: string; serviceId: string; start?: IsoInstant };
   Queue: { venueId: string };

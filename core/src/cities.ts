@@ -1,4 +1,4 @@
-import type { Position } from './geo';
+import { distanceM, type Position } from './geo';
 import type { Currency } from './money';
 import type { Localized } from './vocabulary';
 
@@ -115,3 +115,9 @@ export const CITIES: readonly City[] = [
     ['Moroni', 'موروني', -11.7172, 43.2473],
   ]),
 ];
+
+export function nearestCity(position: Position): City {
+  return CITIES.reduce((nearest, city) =>
+    distanceM(position, city) < distanceM(position, nearest) ? city : nearest,
+  );
+}

@@ -28,4 +28,5 @@ export * from './time/zones';
 export * from './venue/capacity';
 export * from './venue/hours';
 export * from './venue/slots';
+export * from './venue/special-dates';
 export * from './vocabulary';

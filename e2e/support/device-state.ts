@@ -2,6 +2,7 @@
 export function rememberedState({ locale, user = null, arabicDigits = false }) {
   const slices = {
     settings: { locale, arabicDigits },
+    place: { source: 'city', position: null, cityId: 'riyadh' },
     personal: { user },
     _persist: { version: 1, rehydrated: true },
   };

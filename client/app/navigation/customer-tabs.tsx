@@ -7,8 +7,10 @@ import { useLanguage } from '@/hooks/use-language';
 import type { CustomerTabs as Tabs } from '@/services/navigation';
 
 import { signInLayout } from '../auth/sign-in-gate';
+import { HomeScreen } from '../customer/home/home';
 import { ProfileScreen } from '../customer/profile/profile';
 import { NotFoundScreen } from '../not-found';
+import { firstLaunchLayout } from '../onboarding/first-launch';
 
 const Tab = createBottomTabNavigator<Tabs>();
 
@@ -18,11 +20,12 @@ export function CustomerTabs(): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="history"
+      layout={firstLaunchLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen
         name="Home"
-        component={NotFoundScreen}
+        component={HomeScreen}
         options={tabOptions(t('common.tabs.home'), 'home')}
       />
 

@@ -9,6 +9,8 @@ import { NotificationsScreen } from '../customer/notifications/notifications';
 import { DeleteAccountScreen } from '../customer/profile/delete-account';
 import { PrivacyScreen } from '../customer/profile/privacy';
 import { QueueScreen } from '../customer/queue/queue';
+import { MapScreen } from '../customer/map/map';
+import { VenueScreen } from '../customer/venue/venue';
 import { NotFoundScreen } from '../not-found';
 import { CustomerTabs } from './customer-tabs';
 import { lazyScreen } from './lazy-screen';
@@ -23,6 +25,8 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Customer" component={CustomerTabs} />
+      <Stack.Screen name="Map" component={MapScreen} />
+      <Stack.Screen name="Venue" component={VenueScreen} />
 
       <Stack.Screen name="Staff" component={StaffScreen} />
       <Stack.Screen name="Queue" component={QueueScreen} />

@@ -1,6 +1,7 @@
 import type { en } from '../en';
 import type { InArabic } from '../types';
 import { auth } from './auth';
+import { browse, venue, welcome } from './browse';
 import { calendar } from './calendar';
 import { common } from './common';
 import { errors, fieldErrors } from './errors';
@@ -8,11 +9,13 @@ import { profile } from './profile';
 import { staff } from './staff';
 import { notifications } from './notifications';
 import { queue } from './queue';
+import { hours, places } from './places';
 import { terms } from './terms';
 import { units } from './units';
 
 export const ar: InArabic<typeof en> = {
   auth,
+  browse,
   calendar,
   common,
   errors,
@@ -21,6 +24,10 @@ export const ar: InArabic<typeof en> = {
   staff,
   notifications,
   queue,
+  hours,
+  places,
   terms,
   units,
+  venue,
+  welcome,
 };

@@ -1,4 +1,5 @@
 import { auth } from './auth';
+import { browse, venue, welcome } from './browse';
 import { calendar } from './calendar';
 import { common } from './common';
 import { errors, fieldErrors } from './errors';
@@ -6,11 +7,13 @@ import { profile } from './profile';
 import { staff } from './staff';
 import { notifications } from './notifications';
 import { queue } from './queue';
+import { hours, places } from './places';
 import { terms } from './terms';
 import { units } from './units';
 
 export const en = {
   auth,
+  browse,
   calendar,
   common,
   errors,
@@ -19,6 +22,10 @@ export const en = {
   staff,
   notifications,
   queue,
+  hours,
+  places,
   terms,
   units,
+  venue,
+  welcome,
 } as const;

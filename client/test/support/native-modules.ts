@@ -27,6 +27,7 @@ jest.mock('expo-linking', () => ({
 }));
 
 jest.mock('expo-localization', () => ({
+  getCalendars: jest.fn(() => [{ timeZone: 'Asia/Riyadh' }]),
   getLocales: jest.fn(() => [{ languageCode: 'en' }]),
 }));
 
@@ -45,3 +46,26 @@ jest.mock('expo-secure-store', () => {
 });
 
 jest.mock('expo-updates', () => ({ reloadAsync: jest.fn(async () => {}) }));
+
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3 },
+  requestForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+jest.mock('react-native-maps', () => {
+  const { Component, createElement } = require('react');
+  class MapView extends Component {
+    animateToRegion(region) {
+      this.props.onRegionChangeComplete(region, {});
+    }
+    componentDidMount() {
+      this.props.onMapReady();
+    }
+    render() {
+      return createElement('MapView', this.props);
+    }
+  }
+  return { __esModule: true, default: MapView, Marker: 'Marker' };
+});

@@ -1,3 +1,4 @@
+import type { Localized } from '../vocabulary';
 import { toAsciiDigits } from './digits';
 
 const PLAIN_LETTERS: Record<string, string> = {
@@ -27,4 +28,10 @@ export function searchWords(query: string): string[] {
   // A query of nothing but punctuation is looked for as typed, and so finds nothing.
   const words = (searchText(query) || query.trim()).split(' ').filter(Boolean);
   return [...new Set(words.map((word) => word.replace(/^ال(?=..)/, '')))];
+}
+
+/** The same match, for a short list that is searched on the device. */
+export function nameMatches(name: Localized, query: string): boolean {
+  const text = searchText(`${name.ar} ${name.en}`);
+  return searchWords(query).every((word) => text.includes(word));
 }

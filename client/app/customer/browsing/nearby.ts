@@ -1,0 +1,25 @@
+import {
+  type Bounds,
+  boundsAround,
+  distanceM,
+  type Position,
+} from '@venue-booking/core';
+
+/** Further than this is another city. */
+export const NEARBY_M = 50_000;
+
+const FRAMED_VENUES = 10;
+const MARGIN_M = 1200;
+
+/** Where the map opens: around the origin and its nearest venues, or with none nearby, around the nearest anywhere. */
+export function nearestFrame(
+  origin: Position,
+  nearestFirst: readonly Position[],
+): Bounds {
+  const nearest = nearestFirst[0] ?? origin;
+  const centre = distanceM(origin, nearest) <= NEARBY_M ? origin : nearest;
+  const around = nearestFirst
+    .slice(0, FRAMED_VENUES)
+    .filter((venue) => distanceM(centre, venue) <= NEARBY_M);
+  return boundsAround([centre, ...around], MARGIN_M);
+}
