@@ -4,6 +4,8 @@ import { useSystemBadge } from '@/hooks/notifications/use-system-badge';
 import { useAccountSync } from '@/hooks/use-account-sync';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
 
+import { useTicketsReady } from './customer/ticket/use-tickets-ready';
+
 /** Runs what must go on whichever screen is open, apart from the screens so that it never renders them. */
 export function BackgroundWork(): null {
   useAccountSync();
@@ -11,5 +13,6 @@ export function BackgroundWork(): null {
   useAnnouncements();
   useReadOnSight();
   useSystemBadge();
+  useTicketsReady();
   return null;
 }

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { colors, type Space, space } from '@/theme';
 
 interface LayoutProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: Space;
   align?: ViewStyle['alignItems'];
   /** Takes the room that its siblings leave. */

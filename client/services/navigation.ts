@@ -10,7 +10,8 @@ export type FilterParams = { q?: string; category?: string } | undefined;
 
 export type CustomerTabs = {
   Home: FilterParams;
-  Bookings: undefined;
+  /** `sent` is the request that the form has just sent. */
+  Bookings: { sent?: string } | undefined;
   Profile: undefined;
 };
 
@@ -25,7 +26,15 @@ export type Screens = {
   Customer: NavigatorScreenParams<CustomerTabs> | undefined;
   Map: FilterParams;
   Venue: { venueId: string };
-  BookingForm: { venueId: string; serviceId: string; start?: IsoInstant };
+  BookingForm: {
+    venueId: string;
+    serviceId: string;
+    start?: IsoInstant;
+    /** A booking to make again at another time. */
+    repeat?: string;
+    /** A booking to follow with one for another person. */
+    follow?: string;
+  };
   Queue: { venueId: string };
   Booking: { bookingId: string };
   Ticket: { bookingId: string };

@@ -8,8 +8,8 @@ import type { CustomerTabs as Tabs } from '@/services/navigation';
 
 import { signInLayout } from '../auth/sign-in-gate';
 import { HomeScreen } from '../customer/home/home';
+import { MyBookingsScreen } from '../customer/bookings/my-bookings';
 import { ProfileScreen } from '../customer/profile/profile';
-import { NotFoundScreen } from '../not-found';
 import { firstLaunchLayout } from '../onboarding/first-launch';
 
 const Tab = createBottomTabNavigator<Tabs>();
@@ -31,7 +31,7 @@ export function CustomerTabs(): ReactElement {
 
       <Tab.Screen
         name="Bookings"
-        component={NotFoundScreen}
+        component={MyBookingsScreen}
         layout={signInLayout('bookings')}
         options={tabOptions(
           t('common.tabs.bookings'),

@@ -5,12 +5,17 @@ import type { Screens } from '@/services/navigation';
 
 import { SignInScreen } from '../auth/sign-in';
 import { signInLayout } from '../auth/sign-in-gate';
+import { BookingFormScreen } from '../customer/booking-form/booking-form';
+import { BookingScreen } from '../customer/bookings/booking-page';
+import { FamilyScreen } from '../customer/family/family';
 import { NotificationsScreen } from '../customer/notifications/notifications';
 import { DeleteAccountScreen } from '../customer/profile/delete-account';
 import { PrivacyScreen } from '../customer/profile/privacy';
 import { QueueScreen } from '../customer/queue/queue';
 import { MapScreen } from '../customer/map/map';
 import { VenueScreen } from '../customer/venue/venue';
+import { TicketScreen } from '../customer/ticket/ticket';
+import { WriteReviewScreen } from '../customer/write-review';
 import { NotFoundScreen } from '../not-found';
 import { CustomerTabs } from './customer-tabs';
 import { lazyScreen } from './lazy-screen';
@@ -34,6 +39,22 @@ export function RootStack(): ReactElement {
         name="Notifications"
         component={NotificationsScreen}
         layout={signInLayout('bookings')}
+      />
+
+      <Stack.Screen
+        name="BookingForm"
+        component={BookingFormScreen}
+        layout={signInLayout('book')}
+      />
+      <Stack.Group screenLayout={signInLayout('bookings')}>
+        <Stack.Screen name="Booking" component={BookingScreen} />
+        <Stack.Screen name="Ticket" component={TicketScreen} />
+        <Stack.Screen name="Review" component={WriteReviewScreen} />
+      </Stack.Group>
+      <Stack.Screen
+        name="Family"
+        component={FamilyScreen}
+        layout={signInLayout('account')}
       />
 
       <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -14,5 +14,11 @@ export const common = {
   goHome: 'إلى الرئيسية',
   rating: 'التقييم %{stars} من 5',
   withBadge: '%{label}، الجديد: %{total}',
+  leave: {
+    title: 'المغادرة دون إرسال؟',
+    message: 'ستفقد ما كتبته.',
+    stay: 'متابعة الكتابة',
+    discard: 'مغادرة',
+  },
   tabs: { home: 'الرئيسية', bookings: 'حجوزاتي', profile: 'حسابي' },
 };

@@ -2,6 +2,7 @@ import type { en } from '../en';
 import type { InArabic } from '../types';
 import { auth } from './auth';
 import { browse, venue, welcome } from './browse';
+import { booking, bookingForm, family, review, ticket } from './booking';
 import { calendar } from './calendar';
 import { common } from './common';
 import { errors, fieldErrors } from './errors';
@@ -16,6 +17,11 @@ import { units } from './units';
 export const ar: InArabic<typeof en> = {
   auth,
   browse,
+  booking,
+  bookingForm,
+  family,
+  review,
+  ticket,
   calendar,
   common,
   errors,

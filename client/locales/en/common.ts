@@ -14,5 +14,11 @@ export const common = {
   goHome: 'Go to Home',
   rating: 'Rated %{stars} out of 5',
   withBadge: '%{label}, %{total} new',
+  leave: {
+    title: 'Leave without sending?',
+    message: 'What you wrote will be lost.',
+    stay: 'Keep writing',
+    discard: 'Leave',
+  },
   tabs: { home: 'Home', bookings: 'Bookings', profile: 'Profile' },
 } as const;

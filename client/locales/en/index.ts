@@ -1,5 +1,6 @@
 import { auth } from './auth';
 import { browse, venue, welcome } from './browse';
+import { booking, bookingForm, family, review, ticket } from './booking';
 import { calendar } from './calendar';
 import { common } from './common';
 import { errors, fieldErrors } from './errors';
@@ -14,6 +15,11 @@ import { units } from './units';
 export const en = {
   auth,
   browse,
+  booking,
+  bookingForm,
+  family,
+  review,
+  ticket,
   calendar,
   common,
   errors,

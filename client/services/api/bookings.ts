@@ -1,25 +1,152 @@
-import type { Booking, BookingPage, BookingTab } from '@venue-booking/core';
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import {
+  type Booking,
+  type BookingPage,
+  type IsoInstant,
+  LIMITS,
+  type Review,
+} from '@venue-booking/core';
+import type { bookingRequest, newReview } from '@venue-booking/core/schemas';
+import type { InferInput } from 'valibot';
+
+import type { RootState } from '@/services/store/reducer';
+import { selectUser } from '@/services/store/session';
+import {
+  bookingReceived,
+  upcomingReceived,
+  withBooking,
+} from '@/services/store/tickets';
 
 import { api, byCursor, type Cursor } from './api';
+
+export type NewBooking = InferInput<typeof bookingRequest>;
+
+type Dispatch = ThunkDispatch<RootState, unknown, UnknownAction>;
+
+interface Lifecycle<Data> {
+  dispatch: Dispatch;
+  getState(): unknown;
+  queryFulfilled: Promise<{ data: Data }>;
+}
+
+/** Acts on a call's answer, unless the person who asked has left the device meanwhile. */
+function onAnswer<Data>(keep: (data: Data, dispatch: Dispatch) => void) {
+  return async (
+    _argument: unknown,
+    { dispatch, getState, queryFulfilled }: Lifecycle<Data>,
+  ): Promise<void> => {
+    const userId = (): string | undefined =>
+      selectUser(getState() as RootState)?.id;
+    const asker = userId();
+    const answer = await queryFulfilled.catch(() => null);
+    if (answer && userId() === asker) keep(answer.data, dispatch);
+  };
+}
 
 const bookingPath = (bookingId: string): string =>
   `/bookings/${encodeURIComponent(bookingId)}`;
 
-export const bookingsApi = api.injectEndpoints({
+const queries = api.injectEndpoints({
   endpoints: (build) => ({
-    bookings: build.infiniteQuery<BookingPage, BookingTab, Cursor>({
+    /** Every page at once, as each ticket among them must reach the device. */
+    upcomingBookings: build.query<BookingPage, void>({
+      async queryFn(_argument, _context, _options, send) {
+        const items: Booking[] = [];
+        let page: BookingPage | undefined;
+        do {
+          const { data, error } = await send({
+            url: '/bookings',
+            params: {
+              tab: 'upcoming',
+              limit: LIMITS.largestPage,
+              cursor: page?.nextCursor,
+            },
+          });
+          if (error) return { error };
+          page = data as BookingPage;
+          items.push(...page.items);
+        } while (page.nextCursor);
+        return { data: { ...page, items } };
+      },
+      providesTags: ['Bookings'],
+      onQueryStarted: onAnswer<BookingPage>(({ items }, dispatch) =>
+        dispatch(upcomingReceived(items)),
+      ),
+    }),
+    pastBookings: build.infiniteQuery<BookingPage, void, Cursor>({
       infiniteQueryOptions: byCursor,
-      query: ({ queryArg: tab, pageParam }) => ({
+      query: ({ pageParam }) => ({
         url: '/bookings',
-        params: { tab, cursor: pageParam ?? undefined },
+        params: { tab: 'past', cursor: pageParam ?? undefined },
       }),
       providesTags: ['Bookings'],
     }),
     booking: build.query<Booking, string>({
       query: bookingPath,
       providesTags: ['Bookings'],
+      onQueryStarted: onAnswer<Booking>((booking, dispatch) =>
+        dispatch(bookingReceived(booking)),
+      ),
     }),
   }),
 });
 
-export const { useBookingsInfiniteQuery, useBookingQuery } = bookingsApi;
+/** A change shows at once. A refused one means that the screen was stale, so both refetch. */
+const changesBooking = {
+  invalidatesTags: ['Bookings', 'Slots'] as const,
+  onQueryStarted: onAnswer<Booking>((booking, dispatch) => {
+    const { updateQueryData } = queries.util;
+    dispatch(bookingReceived(booking));
+    dispatch(updateQueryData('booking', booking.id, () => booking));
+    dispatch(
+      updateQueryData('upcomingBookings', undefined, (page) => ({
+        ...page,
+        items: withBooking(page.items, booking),
+      })),
+    );
+  }),
+};
+
+export const {
+  useUpcomingBookingsQuery,
+  usePastBookingsInfiniteQuery,
+  useBookingQuery,
+  useRequestBookingMutation,
+  useAcceptProposalMutation,
+  useDeclineProposalMutation,
+  useCancelBookingMutation,
+  useWriteReviewMutation,
+} = queries.injectEndpoints({
+  endpoints: (build) => ({
+    requestBooking: build.mutation<Booking, NewBooking>({
+      query: (body) => ({ url: '/bookings', method: 'POST', body }),
+      ...changesBooking,
+    }),
+    acceptProposal: build.mutation<
+      Booking,
+      { id: string; proposedStart: IsoInstant }
+    >({
+      query: ({ id, proposedStart }) => ({
+        url: `${bookingPath(id)}/accept-proposal`,
+        method: 'POST',
+        body: { proposedStart },
+      }),
+      ...changesBooking,
+    }),
+    declineProposal: build.mutation<Booking, string>({
+      query: (id) => ({
+        url: `${bookingPath(id)}/decline-proposal`,
+        method: 'POST',
+      }),
+      ...changesBooking,
+    }),
+    cancelBooking: build.mutation<Booking, string>({
+      query: (id) => ({ url: `${bookingPath(id)}/cancel`, method: 'POST' }),
+      ...changesBooking,
+    }),
+    writeReview: build.mutation<Review, InferInput<typeof newReview>>({
+      query: (body) => ({ url: '/reviews', method: 'POST', body }),
+      invalidatesTags: ['Bookings', 'Venues'],
+    }),
+  }),
+});

@@ -2,9 +2,11 @@ import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
 import { alertsSlice } from './alerts';
 import { signedOut, userReceived, userReducer } from './session';
+import { ticketsSlice } from './tickets';
 
 const slices = combineReducers({
   alerts: alertsSlice.reducer,
+  tickets: ticketsSlice.reducer,
   user: userReducer,
 });
 

@@ -1,0 +1,82 @@
+import {
+  addDays,
+  type DaySlots,
+  type Instant,
+  minuteOfDayAt,
+  type Slot,
+} from '@venue-booking/core';
+import { memo, type ReactElement } from 'react';
+
+import { DualDate } from '@/components/dual-date';
+import { Stack } from '@/components/layout';
+import { Text } from '@/components/text';
+import { TimeTile, TimeTiles } from '@/components/time-tile';
+import { useLanguage } from '@/hooks/use-language';
+import { colors } from '@/theme';
+
+const PARTS_OF_DAY = [
+  { part: 'night', fromHour: 0, toHour: 5 },
+  { part: 'morning', fromHour: 5, toHour: 12 },
+  { part: 'afternoon', fromHour: 12, toHour: 17 },
+  { part: 'evening', fromHour: 17, toHour: 24 },
+] as const;
+
+function groupsOf({ slots, afterMidnight, timeZone }: DaySlots) {
+  const hourOf = ({ start }: Slot): number =>
+    minuteOfDayAt(Date.parse(start), timeZone) / 60;
+  return [
+    ...PARTS_OF_DAY.map(({ part, fromHour, toHour }) => ({
+      part,
+      slots: slots.filter(
+        (slot) => hourOf(slot) >= fromHour && hourOf(slot) < toHour,
+      ),
+    })),
+    { part: 'afterMidnight' as const, slots: afterMidnight },
+  ].filter((group) => group.slots.length > 0);
+}
+
+interface TimeGridProps {
+  day: DaySlots;
+  chosen: Instant | undefined;
+  onChoose(start: Instant): void;
+}
+
+/** A day's times by part of day, and then those after midnight under their own date. */
+export const TimeGrid = memo(function TimeGrid({
+  day,
+  chosen,
+  onChoose,
+}: TimeGridProps): ReactElement {
+  const { t } = useLanguage();
+  return (
+    <Stack gap="lg">
+      {groupsOf(day).map(({ part, slots }) => (
+        <Stack key={part} gap="sm">
+          <Stack gap="xs">
+            <Text variant="label" color={colors.muted}>
+              {t(`bookingForm.partOfDay.${part}`)}
+            </Text>
+            {part === 'afterMidnight' && (
+              <DualDate variant="caption" date={addDays(day.date, 1)} />
+            )}
+          </Stack>
+          <TimeTiles choice label={t(`bookingForm.partOfDay.${part}`)}>
+            {slots.map((slot) => {
+              const start = Date.parse(slot.start);
+              return (
+                <TimeTile
+                  key={start}
+                  start={start}
+                  timeZone={day.timeZone}
+                  taken={!slot.available && start !== chosen}
+                  selected={start === chosen}
+                  onChoose={onChoose}
+                />
+              );
+            })}
+          </TimeTiles>
+        </Stack>
+      ))}
+    </Stack>
+  );
+});

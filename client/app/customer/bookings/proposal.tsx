@@ -1,0 +1,155 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Booking, IsoInstant } from '@venue-booking/core';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { ConfirmDialog } from '@/components/confirm-dialog';
+import { DualDate } from '@/components/dual-date';
+import { Row, Stack } from '@/components/layout';
+import { Notice } from '@/components/notice';
+import { Text } from '@/components/text';
+import { useFailureToast } from '@/hooks/use-failure-toast';
+import { useLanguage } from '@/hooks/use-language';
+import {
+  useAcceptProposalMutation,
+  useDeclineProposalMutation,
+} from '@/services/api/bookings';
+import { failureOf } from '@/services/api/failure';
+import { textLength } from '@/services/device/fonts';
+import { tapFeedback } from '@/services/device/haptics';
+import { radius, space, type Tone, tones } from '@/theme';
+
+interface ProposalProps {
+  booking: Booking;
+  offered: IsoInstant;
+}
+
+/** The asked and the offered time side by side, and the customer's three answers. */
+export function Proposal({ booking, offered }: ProposalProps): ReactElement {
+  const { t } = useLanguage();
+  const navigation = useNavigation();
+  const toastFailure = useFailureToast();
+  const [accept, acceptance] = useAcceptProposalMutation();
+  const [decline, refusal] = useDeclineProposalMutation();
+  const [declining, setDeclining] = useState(false);
+  const [takenOffer, setTakenOffer] = useState<IsoInstant | null>(null);
+  const taken = takenOffer === offered;
+  const { id, venueId, serviceId } = booking;
+  const { timeZone } = booking.venue;
+
+  async function handleAccept(): Promise<void> {
+    const { error } = await accept({ id, proposedStart: offered });
+    tapFeedback(error ? 'error' : 'success');
+    if (failureOf(error).code === 'slot_taken') setTakenOffer(offered);
+    else if (error) toastFailure(error);
+  }
+
+  async function handleDecline(): Promise<void> {
+    await decline(id).unwrap().catch(toastFailure);
+    setDeclining(false);
+  }
+
+  return (
+    <Stack>
+      <Row wrap align="stretch">
+        <TimePanel
+          label={t('booking.asked')}
+          tone="neutral"
+          at={booking.start}
+          timeZone={timeZone}
+        />
+        <TimePanel
+          label={t('booking.offered')}
+          tone="indigo"
+          at={offered}
+          timeZone={timeZone}
+        />
+      </Row>
+      <Stack gap="sm">
+        {taken ? (
+          <Notice tone="danger" message={t('booking.offerTaken')} />
+        ) : (
+          <Button
+            icon="check"
+            label={t('booking.acceptOffer')}
+            busy={acceptance.isLoading}
+            needsConnection
+            onPress={() => void handleAccept()}
+          />
+        )}
+        <Row wrap>
+          <Button
+            grow
+            size="small"
+            variant={taken ? 'primary' : 'outline'}
+            label={t('booking.pickAnother')}
+            onPress={() =>
+              navigation.navigate('BookingForm', {
+                venueId,
+                serviceId,
+                repeat: id,
+              })
+            }
+          />
+          <Button
+            grow
+            size="small"
+            variant="outline"
+            label={t('booking.declineOffer')}
+            needsConnection
+            onPress={() => setDeclining(true)}
+          />
+        </Row>
+      </Stack>
+      {declining && (
+        <ConfirmDialog
+          title={t('booking.declineTitle')}
+          message={t('booking.declineMessage')}
+          confirmLabel={t('booking.declineOffer')}
+          keepLabel={t('booking.keepOffer')}
+          busy={refusal.isLoading}
+          onConfirm={() => void handleDecline()}
+          onClose={() => setDeclining(false)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+function TimePanel({
+  label,
+  tone,
+  ...moment
+}: {
+  label: string;
+  tone: Tone;
+  at: IsoInstant;
+  timeZone: string;
+}): ReactElement {
+  const { color, tint } = tones[tone];
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      style={[
+        styles.panel,
+        { backgroundColor: tint, flexBasis: textLength(112) },
+      ]}
+    >
+      <Text variant="caption" weight="semibold" color={color}>
+        {label}
+      </Text>
+      <DualDate variant="stacked" color={color} {...moment} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexGrow: 1,
+    flexShrink: 1,
+    padding: space.md,
+    borderRadius: radius.default,
+  },
+});
