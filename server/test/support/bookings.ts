@@ -52,3 +52,14 @@ export async function notices(user: Client): Promise<string[]> {
   const { body } = await user.get('/notifications', { limit: 100 }).expect(200);
   return body.items.map(({ kind }) => kind).reverse();
 }
+
+/** A booking for today that staff have marked completed. */
+export async function completed(
+  ...request: Parameters<typeof send>
+): Promise<Booking> {
+  const booking = await confirmed(...request);
+  await request[1].owner
+    .post(`/staff/bookings/${booking.id}/complete`)
+    .expect(200);
+  return booking;
+}
