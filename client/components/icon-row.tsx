@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '@/hooks/use-language';
+import { textLength } from '@/services/device/fonts';
 import { lineSpacing, typeScale } from '@/theme';
 
 import { Icon, type IconName } from './icon';
@@ -21,7 +22,7 @@ export function IconRow({ icon, color, children }: IconRowProps): ReactElement {
       <View
         style={[
           styles.icon,
-          { height: typeScale.body.size * lineSpacing[locale] },
+          { height: textLength(typeScale.body.size * lineSpacing[locale]) },
         ]}
       >
         <Icon name={icon} size={16} color={color} />

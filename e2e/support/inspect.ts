@@ -61,6 +61,7 @@ async function settle(page) {
  * at its own size, at 320 px and at 200% text. With SCREENSHOTS set to a folder, it saves each.
  */
 export async function inspect(page, screen) {
+  await page.getByRole('heading').first().waitFor();
   const viewport = page.viewportSize();
   const locale = await page.evaluate(() => document.documentElement.lang);
 

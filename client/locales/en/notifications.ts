@@ -17,9 +17,11 @@ export const notifications = {
   cancelledByCustomer: 'A customer cancelled a booking',
   new: 'New',
   emptyTitle: 'Nothing yet',
-  emptyMessage: 'Answers to your requests, reminders and queue calls will appear here.',
+  emptyMessage:
+    'Answers to your requests, reminders and queue calls will appear here.',
   askable: 'Allow alerts on this device to get your reminders and updates.',
   allow: 'Allow alerts',
-  blocked: 'Alerts are turned off on this device. Updates still appear inside the app.',
+  blocked:
+    'Alerts are turned off on this device. Updates still appear inside the app.',
   openSettings: 'Open settings',
 } as const;

@@ -3,7 +3,11 @@ export const queue = {
   nowServing: 'Now serving',
   waiting: 'Waiting',
   yourNumber: 'Your number',
-  ahead: { zero: 'Nobody waiting ahead', one: '1 ahead', other: '%{count} ahead' },
+  ahead: {
+    zero: 'Nobody waiting ahead',
+    one: '1 ahead',
+    other: '%{count} ahead',
+  },
   youAreNext: 'Called: you are next',
   yourTurn: "Called: it's your turn",
   invitation: 'Take a number now, and follow your turn from wherever you are.',

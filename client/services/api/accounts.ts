@@ -60,12 +60,7 @@ export const accountsApi = api.injectEndpoints({
       },
     }),
     deleteAccount: build.mutation<null, void>({
-      async queryFn(_argument, { dispatch }, _options, send) {
-        const { error } = await send({ url: '/me', method: 'DELETE' });
-        if (error) return { error };
-        dispatch(signedOut());
-        return { data: null };
-      },
+      query: () => ({ url: '/me', method: 'DELETE' }),
     }),
     me: build.query<User, void>({
       query: () => '/me',

@@ -19,7 +19,9 @@ globalThis.setTimeout = (...args) => {
 
 globalThis.fetch = (...args) => {
   const caller = currentTest;
-  return fetch(...args).finally(() => caller !== currentTest && new Promise(() => {}));
+  return fetch(...args).finally(
+    () => caller !== currentTest && new Promise(() => {}),
+  );
 };
 
 beforeEach(async () => {

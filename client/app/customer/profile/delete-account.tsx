@@ -11,8 +11,10 @@ import { TextField } from '@/components/text-field';
 import { useFailureToast } from '@/hooks/use-failure-toast';
 import { useLanguage } from '@/hooks/use-language';
 import { useUser } from '@/hooks/use-session';
+import { useAppDispatch } from '@/hooks/use-store';
 import { useDeleteAccountMutation } from '@/services/api/accounts';
 import type { ScreenProps } from '@/services/navigation';
+import { signedOut } from '@/services/store/session';
 import { showToast } from '@/services/toast';
 
 const CONSEQUENCES = {
@@ -26,6 +28,7 @@ export function DeleteAccountScreen({
   navigation,
 }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { t } = useLanguage();
+  const dispatch = useAppDispatch();
   const toastFailure = useFailureToast();
   const isOwner = useUser()?.isOwner;
   const [deleteAccount, { isLoading }] = useDeleteAccountMutation();
@@ -38,6 +41,7 @@ export function DeleteAccountScreen({
   ).filter((key) => key !== 'venue' || isOwner);
 
   function handleDeleted(): void {
+    dispatch(signedOut());
     navigation.reset({ routes: [{ name: 'Customer' }] });
     showToast('success', t('profile.deletion.done'));
   }

@@ -40,7 +40,8 @@ export function QueueBoard({ queue }: { queue: QueueState }): ReactElement {
   if (mine && mine !== lastHeld) setLastHeld(mine);
 
   function advice(): string {
-    if (mine) return t(mine.status === 'called' ? 'queue.goToDesk' : 'queue.keepOpen');
+    if (mine)
+      return t(mine.status === 'called' ? 'queue.goToDesk' : 'queue.keepOpen');
     if (lastHeld) return t('queue.ended', { number: lastHeld.number });
     return open ? t('queue.invitation') : t('errors.queue_closed');
   }

@@ -1,0 +1,82 @@
+import { inspect } from './support/inspect';
+import { expect, LOCALES, signInOnScreen, test } from './support/journey';
+
+const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
+
+test('a guest signs in from Profile, gives a name, and leaves nothing behind on signing out', async ({
+  open,
+  standIn,
+}) => {
+  const page = await open('/profile');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await signInOnScreen(page, standIn);
+
+  await page.getByRole('button', { name: 'Add your name' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('alert')).toHaveText('This is needed.');
+  await page
+    .getByRole('textbox', { name: 'Your name' })
+    .fill('  Layla   Omar ');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Layla Omar')).toBeVisible();
+  await expect.poll(() => stored(page)).toContain('Layla Omar');
+  const token = await page.evaluate(() =>
+    localStorage.getItem('session-token'),
+  );
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('You are browsing as a guest')).toBeVisible();
+  await expect
+    .poll(() => stored(page))
+    .not.toMatch(new RegExp(`Layla|501234567|${token}`));
+  const me = await fetch(`${standIn.url}/api/me`, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
+  expect(me.status).toBe(401);
+});
+
+test('language and digits change without a reload, reach the account, and are remembered', async ({
+  open,
+  standIn,
+}) => {
+  const customer = await standIn.signIn({ phone: '+966501234567' });
+  const page = await open('/profile', { as: customer });
+  await page.evaluate(() => (window.notReloaded = true));
+
+  await page.getByRole('radio', { name: 'العربية' }).click();
+  await page.getByRole('switch', { name: /الأرقام/ }).click();
+  await expect(page.getByText('+٩٦٦٥٠١٢٣٤٥٦٧')).toBeVisible();
+  expect(await page.evaluate(() => window.notReloaded)).toBe(true);
+  await expect.poll(async () => (await customer.get('/me')).locale).toBe('ar');
+
+  await page.reload();
+  await expect(page.getByText('+٩٦٦٥٠١٢٣٤٥٦٧')).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
+});
+
+for (const locale of LOCALES) {
+  test(`the profile pages read well in ${locale}`, async ({
+    open,
+    standIn,
+  }) => {
+    await inspect(await open('/profile', { locale }), 'profile-guest');
+    await inspect(await open('/privacy', { locale }), 'privacy');
+    await inspect(await open('/no/such/page', { locale }), 'not-found');
+
+    const { staff } = await standIn.registerVenue();
+    const customer = await standIn.signIn();
+    await staff.post('/business/team/invitations', { phone: customer.phone });
+    await inspect(
+      await open('/profile/delete', { locale, as: staff }),
+      'delete-account',
+    );
+
+    const page = await open('/profile', { locale, as: customer });
+    await expect(
+      page.getByRole('button', { name: /Accept invitation|قبول الدعوة/ }),
+    ).toBeVisible();
+    await inspect(page, 'profile');
+    await page.getByRole('button', { name: /Change name|تغيير الاسم/ }).click();
+    await inspect(page, 'profile-name');
+  });
+}
