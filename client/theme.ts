@@ -11,6 +11,7 @@ export const colors = {
   field: '#F9FAFB',
   disabled: '#F3F4F6',
   border: '#E5E7EB',
+  mintBorder: '#BBF7D0',
   scrim: 'rgba(0, 0, 0, 0.5)',
 
   star: '#F59E0B',

@@ -70,7 +70,12 @@ export function Screen({
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
   const column = [styles.column, wide && styles.columnWide];
-  const usualBack = inTabs ? null : () => navigation?.goBack();
+  // A phone that reopened on the staff's side has nothing beneath it.
+  const stepBack = (): void =>
+    navigation?.canGoBack()
+      ? navigation.goBack()
+      : navigation?.reset({ routes: [{ name: 'Customer' }] });
+  const usualBack = inTabs ? null : stepBack;
   const handleBack = onBack === undefined ? usualBack : onBack;
   useHardwareBack(onBack);
 

@@ -26,6 +26,7 @@ export * from './time/months';
 export * from './time/spans';
 export * from './time/zones';
 export * from './venue/capacity';
+export * from './venue/free-time';
 export * from './venue/hours';
 export * from './venue/slots';
 export * from './venue/special-dates';

@@ -5,15 +5,16 @@ import type { ScreenProps } from '@/services/navigation';
 
 import { SignInFlow } from './sign-in-flow';
 
-/** Signing in for its own sake, from Profile. It closes itself once that is done. */
+/** Signing in for its own sake, from Profile. Once that is done it closes, or for staff gives way to their inbox. */
 export function SignInScreen({
   navigation,
 }: ScreenProps<'SignIn'>): ReactElement {
-  const signedIn = useUser() !== null;
+  const role = useUser()?.role;
 
   useEffect(() => {
-    if (signedIn) navigation.goBack();
-  }, [signedIn, navigation]);
+    if (role === 'staff') navigation.replace('Staff');
+    else if (role) navigation.goBack();
+  }, [role, navigation]);
 
   return <SignInFlow reason="account" />;
 }

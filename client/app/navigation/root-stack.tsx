@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { useAppStore } from '@/hooks/use-store';
 import type { Screens } from '@/services/navigation';
+import { selectOpeningSide, sideUsed } from '@/services/store/side';
 
 import { SignInScreen } from '../auth/sign-in';
 import { signInLayout } from '../auth/sign-in-gate';
@@ -20,20 +22,33 @@ import { NotFoundScreen } from '../not-found';
 import { CustomerTabs } from './customer-tabs';
 import { lazyScreen } from './lazy-screen';
 
+const ScanScreen = lazyScreen(
+  async () => (await import('../staff/screens')).ScanScreen,
+);
 const StaffScreen = lazyScreen(
-  async () => (await import('../staff/staff-tabs')).StaffScreen,
+  async () => (await import('../staff/screens')).StaffScreen,
 );
 
 const Stack = createNativeStackNavigator<Screens>();
 
 export function RootStack(): ReactElement {
+  const store = useAppStore();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Customer" component={CustomerTabs} />
+    <Stack.Navigator
+      initialRouteName={selectOpeningSide(store.getState())}
+      screenOptions={{ headerShown: false }}
+    >
+      <Stack.Screen
+        name="Customer"
+        component={CustomerTabs}
+        listeners={{ focus: () => store.dispatch(sideUsed('Customer')) }}
+      />
       <Stack.Screen name="Map" component={MapScreen} />
       <Stack.Screen name="Venue" component={VenueScreen} />
 
       <Stack.Screen name="Staff" component={StaffScreen} />
+      <Stack.Screen name="Scan" component={ScanScreen} />
+
       <Stack.Screen name="Queue" component={QueueScreen} />
       <Stack.Screen
         name="Notifications"

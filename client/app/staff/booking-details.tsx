@@ -5,7 +5,6 @@ import {
   type StaffBooking,
 } from '@venue-booking/core';
 import type { ReactElement, ReactNode } from 'react';
-import { Linking } from 'react-native';
 
 import { DualDate } from '@/components/dual-date';
 import { IconButton } from '@/components/icon-button';
@@ -13,6 +12,7 @@ import { IconRow } from '@/components/icon-row';
 import { Row, Stack } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
+import { useCall } from '@/hooks/use-call';
 import { useLanguage } from '@/hooks/use-language';
 import { colors, tones } from '@/theme';
 
@@ -32,6 +32,8 @@ export function BookingDetails({
   const language = useLanguage();
   const { t, locale, duration, price } = language;
   const { service, customer, proposedStart, alsoBooked } = booking;
+  const { phone } = customer;
+  const call = useCall();
   const { timeZone } = booking.venue;
   const person = personOf(booking, language);
   const party = partyOf(booking, language);
@@ -45,12 +47,12 @@ export function BookingDetails({
           </Text>
           {badge}
         </Stack>
-        {customer.phone !== null && (
+        {phone !== null && (
           <IconButton
             tinted
             icon="phone"
             label={t('staff.booking.call', { name: customer.name ?? person })}
-            onPress={() => void Linking.openURL(`tel:${customer.phone}`)}
+            onPress={() => call(phone)}
           />
         )}
       </Row>
@@ -84,14 +86,14 @@ export function BookingDetails({
             <Text weight="semibold">{party}</Text>
           </IconRow>
         )}
-        {customer.phone !== null && (
+        {phone !== null && (
           <IconRow icon="user">
             <Text>
               {customer.name === null || customer.name === person
-                ? leftToRight(customer.phone)
+                ? leftToRight(phone)
                 : t('staff.booking.bookedBy', {
                     name: isolate(customer.name),
-                    phone: leftToRight(customer.phone),
+                    phone: leftToRight(phone),
                   })}
             </Text>
           </IconRow>

@@ -7,6 +7,11 @@ import { ticketsSlice } from './tickets';
 const slices = combineReducers({
   alerts: alertsSlice.reducer,
   tickets: ticketsSlice.reducer,
+import { sideReducer } from './side';
+
+const slices = combineReducers({
+  alerts: alertsSlice.reducer,
+  side: sideReducer,
   user: userReducer,
 });
 

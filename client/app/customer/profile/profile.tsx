@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -16,7 +16,11 @@ import { DigitsSetting, NotificationsSetting } from './settings';
 import { SideSwitch } from './side-switch';
 
 /** The last tab of both the customer's side and the staff's. */
-export function ProfileScreen(): ReactElement {
+export function ProfileScreen({
+  actions,
+}: {
+  actions?: ReactNode;
+}): ReactElement {
   const { t, locale } = useLanguage();
   const navigation = useNavigation();
   const onStaffSide = useRoute().name === 'StaffProfile';
@@ -24,7 +28,7 @@ export function ProfileScreen(): ReactElement {
   const [signOut, signingOut] = useSignOutMutation();
 
   return (
-    <Screen title={t('common.tabs.profile')}>
+    <Screen title={t('common.tabs.profile')} actions={actions}>
       {user ? <Identity user={user} /> : <GuestCard />}
       {user?.role === 'customer' && <Invitations />}
       <LanguageSwitch />

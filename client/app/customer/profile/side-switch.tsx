@@ -26,7 +26,9 @@ export function SideSwitch({
       tone="green"
       label={t('profile.staffView')}
       detail={t('profile.staffViewDetail')}
-      onPress={() => navigation.navigate('Staff', { screen: 'Inbox' })}
+      onPress={() =>
+        navigation.navigate('Staff', { screen: 'Inbox' }, { pop: true })
+      }
     />
   );
 }

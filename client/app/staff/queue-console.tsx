@@ -1,0 +1,160 @@
+import type { QueueConsole } from '@venue-booking/core';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Dialog } from '@/components/dialog';
+import { Row, Stack } from '@/components/layout';
+import { QueryFallback } from '@/components/query-fallback';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { useFailureToast } from '@/hooks/use-failure-toast';
+import { useLanguage } from '@/hooks/use-language';
+import {
+  useCallNextMutation,
+  useGiveNumberMutation,
+  useQueueConsoleQuery,
+} from '@/services/api/staff';
+import { tapFeedback } from '@/services/device/haptics';
+import { colors, space, tones } from '@/theme';
+
+import { RefreshFailure } from './refresh-failure';
+import { ScanButton } from './scan-button';
+
+/** The number that has been called to be ready, behind the one at the desk. */
+const upNextIn = ({ called, nowServing }: QueueConsole): number | null =>
+  called.find((number) => number !== nowServing) ?? null;
+
+export function QueueConsoleScreen(): ReactElement {
+  const { t } = useLanguage();
+  const query = useQueueConsoleQuery();
+  const queue = query.data;
+
+  return (
+    <Screen
+      wide
+      grey
+      title={t('staff.queue.title')}
+      actions={<ScanButton />}
+      footer={queue && <Controls queue={queue} />}
+    >
+      {queue ? (
+        <Stack>
+          <RefreshFailure query={query} />
+          <Figure
+            main
+            label={t('staff.queue.nowServing')}
+            value={queue.nowServing}
+          />
+          <Row wrap gap="md" align="stretch">
+            <Figure label={t('staff.queue.upNext')} value={upNextIn(queue)} />
+            <Figure label={t('staff.queue.waiting')} value={queue.waiting} />
+          </Row>
+          {queue.waiting === 0 && queue.called.length === 0 && (
+            <Text color={colors.muted} align="center">
+              {t('staff.queue.empty')}
+            </Text>
+          )}
+        </Stack>
+      ) : (
+        <QueryFallback query={query} heights={[180, 96]} />
+      )}
+    </Screen>
+  );
+}
+
+interface FigureProps {
+  label: string;
+  value: number | null;
+  main?: boolean;
+}
+
+function Figure({ label, value, main }: FigureProps): ReactElement {
+  const color = main ? tones.green.color : undefined;
+  return (
+    <Card
+      accessible
+      role="status"
+      aria-label={`${label}: ${value ?? '–'}`}
+      style={[styles.figure, main ? styles.figureMain : styles.figureSide]}
+    >
+      <Text variant="lead" color={color} align="center">
+        {label}
+      </Text>
+      <Text variant={main ? 'display' : 'title'} color={color} align="center">
+        {value ?? '–'}
+      </Text>
+    </Card>
+  );
+}
+
+function Controls({ queue }: { queue: QueueConsole }): ReactElement {
+  const { t } = useLanguage();
+  const toastFailure = useFailureToast();
+  const [callNext, calling] = useCallNextMutation();
+  const [giveNumber, giving] = useGiveNumberMutation();
+  const [given, setGiven] = useState<number | null>(null);
+  const nobodyBehind = queue.waiting === 0 && upNextIn(queue) === null;
+  const handleClose = (): void => setGiven(null);
+
+  const handleCall = (): Promise<void> =>
+    callNext()
+      .unwrap()
+      .then(() => tapFeedback('success'), toastFailure);
+
+  const handleGive = (): Promise<void> =>
+    giveNumber()
+      .unwrap()
+      .then(({ number }) => setGiven(number), toastFailure);
+
+  return (
+    <Row wrap>
+      <Button
+        grow
+        needsConnection
+        size="large"
+        variant="outline"
+        label={t('staff.queue.give')}
+        busy={giving.isLoading}
+        onPress={handleGive}
+      />
+      <Button
+        grow
+        needsConnection
+        size="large"
+        icon={nobodyBehind ? 'check' : 'volume-2'}
+        label={
+          nobodyBehind && queue.nowServing !== null
+            ? t('staff.queue.finish', { number: queue.nowServing })
+            : t('staff.queue.callNext')
+        }
+        disabled={nobodyBehind && queue.nowServing === null}
+        busy={calling.isLoading}
+        onPress={handleCall}
+      />
+      {given !== null && (
+        <Dialog
+          title={t('staff.queue.give')}
+          onClose={handleClose}
+          footer={
+            <Button grow label={t('staff.queue.done')} onPress={handleClose} />
+          }
+        >
+          <Figure main label={t('staff.queue.given')} value={given} />
+          <Text align="center">{t('staff.queue.givenHint')}</Text>
+        </Dialog>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { gap: space.xs },
+  figureMain: {
+    paddingVertical: space.xxl,
+    borderColor: colors.mintBorder,
+    backgroundColor: tones.green.tint,
+  },
+  figureSide: { flexGrow: 1, minWidth: '45%' },
+});
