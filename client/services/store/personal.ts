@@ -2,16 +2,13 @@ import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
 import { alertsSlice } from './alerts';
 import { signedOut, userReceived, userReducer } from './session';
+import { sideReducer } from './side';
 import { ticketsSlice } from './tickets';
 
 const slices = combineReducers({
   alerts: alertsSlice.reducer,
-  tickets: ticketsSlice.reducer,
-import { sideReducer } from './side';
-
-const slices = combineReducers({
-  alerts: alertsSlice.reducer,
   side: sideReducer,
+  tickets: ticketsSlice.reducer,
   user: userReducer,
 });
 
