@@ -16,7 +16,10 @@ export async function openPostgresChannel(
   let closed = false;
 
   async function connect(): Promise<void> {
-    const opening = (client = new pg.Client(config));
+    const opening = (client = new pg.Client({
+      ...config,
+      application_name: 'venue-booking events',
+    }));
     // Every failure also ends the connection, which is where it is handled.
     opening.on('error', () => {});
     await opening.connect();

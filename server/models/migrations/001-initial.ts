@@ -220,7 +220,7 @@ export async function up(
       "nudgeAt" bigint
     );
     create index notifications_by_user on notifications ("userId", "createdAt", id);
-    create index notifications_unread on notifications ("userId") where "readAt" is null;
+    create index notifications_unread on notifications ("userId", "createdAt", id) where "readAt" is null;
     create index notifications_to_nudge on notifications ("nudgeAt") where "nudgeAt" is not null;
     create index notifications_by_age on notifications ("createdAt")
   `;

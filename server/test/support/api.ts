@@ -78,6 +78,8 @@ export async function startApi(dialect: DialectName, options: Options = {}) {
     logLines,
     guest: clientFor(url),
     user,
+    users: (count: number) =>
+      Promise.all(Array.from({ length: count }, () => user())),
     now: () => now,
     /** Moves the clock, and runs no job. */
     setClock(instant: string | number) {

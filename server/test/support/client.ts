@@ -31,3 +31,15 @@ export function tally(responses: supertest.Response[]) {
     counts[outcome(response)] = (counts[outcome(response)] ?? 0) + 1;
   return counts;
 }
+
+/** Follows a list's cursors to its end. */
+export async function allPages(client: Client, path: string, query: object) {
+  const items = [];
+  let cursor: string | undefined;
+  do {
+    const { body } = await client.get(path, { ...query, cursor }).expect(200);
+    items.push(...body.items);
+    cursor = body.nextCursor;
+  } while (cursor);
+  return items;
+}
