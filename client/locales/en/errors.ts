@@ -48,6 +48,14 @@ export const fieldErrors = {
   ambiguous_amount:
     'The comma could mean thousands or decimals. Use a point for decimals, or leave the comma out.',
   too_many_decimals: 'This currency does not have that many decimals.',
+  invalid_time: 'Type a time such as 9, 21:30 or 9:30 pm.',
+  ambiguous_time: 'This could be morning or evening. Add am or pm.',
+  invalid_position:
+    'These are not coordinates. Give the latitude and then the longitude, or a maps link.',
+  ambiguous_position:
+    'The comma could mark decimals or separate two numbers. Use a point for decimals.',
+  link_without_position:
+    'This link holds no coordinates. Open it, then copy the full address from the browser.',
   unsupported_image: 'Choose a JPEG, PNG or WebP photo.',
   damaged_image: 'This photo is damaged and cannot be read. Choose another.',
 } as const;

@@ -47,6 +47,11 @@ export type FieldCode =
   | 'unsupported_country'
   | 'ambiguous_amount'
   | 'too_many_decimals'
+  | 'invalid_time'
+  | 'ambiguous_time'
+  | 'invalid_position'
+  | 'ambiguous_position'
+  | 'link_without_position'
   | 'unsupported_image'
   | 'damaged_image';
 

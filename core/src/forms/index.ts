@@ -1,0 +1,5 @@
+// What an owner types on the business website, read into what the API takes.
+export * from './hours';
+export * from './position';
+export * from './shift-times';
+export * from './venue';
