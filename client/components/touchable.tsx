@@ -1,15 +1,17 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
 import { sizes } from '@/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
 }
 

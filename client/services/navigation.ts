@@ -22,6 +22,17 @@ export type StaffTabs = {
   StaffProfile: undefined;
 };
 
+export type BusinessPages = Record<
+  | 'Overview'
+  | 'Details'
+  | 'Hours'
+  | 'SpecialHours'
+  | 'Services'
+  | 'Photos'
+  | 'Team',
+  undefined
+>;
+
 export type Screens = {
   Customer: NavigatorScreenParams<CustomerTabs> | undefined;
   Map: FilterParams;
@@ -46,7 +57,7 @@ export type Screens = {
   SignIn: undefined;
   Staff: NavigatorScreenParams<StaffTabs> | undefined;
   Scan: undefined;
-  Business: undefined;
+  Business: NavigatorScreenParams<BusinessPages> | undefined;
   NotFound: undefined;
 };
 

@@ -7,6 +7,7 @@ import { selectOpeningSide, sideUsed } from '@/services/store/side';
 
 import { SignInScreen } from '../auth/sign-in';
 import { signInLayout } from '../auth/sign-in-gate';
+import { BusinessScreen } from '../business/business-screen';
 import { BookingFormScreen } from '../customer/booking-form/booking-form';
 import { BookingScreen } from '../customer/bookings/booking-page';
 import { FamilyScreen } from '../customer/family/family';
@@ -71,6 +72,8 @@ export function RootStack(): ReactElement {
         component={FamilyScreen}
         layout={signInLayout('account')}
       />
+
+      <Stack.Screen name="Business" component={BusinessScreen} />
 
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen

@@ -8,6 +8,7 @@ export const TAGS = [
   'Me',
   'Family',
   'Venues',
+  'Team',
   'Slots',
   'Bookings',
   'StaffBookings',

@@ -1,4 +1,5 @@
 import {
+  type Currency,
   DAY,
   formatAmount,
   HOUR,
@@ -13,9 +14,11 @@ import { currencySigns } from '@/locales/ar/units';
 import type { T } from './translate';
 
 export function quantityFormats(locale: Locale, t: T) {
+  const currencySign = (currency: Currency): string =>
+    locale === 'ar' ? currencySigns[currency] : currency;
+
   function price(value: Price): string {
-    const currency =
-      locale === 'ar' ? currencySigns[value.currency] : value.currency;
+    const currency = currencySign(value.currency);
     return t('units.price', { amount: formatAmount(value), currency });
   }
 
@@ -50,5 +53,5 @@ export function quantityFormats(locale: Locale, t: T) {
     });
   }
 
-  return { price, duration, timeLeft, distance };
+  return { currencySign, price, duration, timeLeft, distance };
 }

@@ -4,12 +4,14 @@ import { alertsSlice } from './alerts';
 import { signedOut, userReceived, userReducer } from './session';
 import { sideReducer } from './side';
 import { ticketsSlice } from './tickets';
+import { venueDraftReducer } from './venue-draft';
 
 const slices = combineReducers({
   alerts: alertsSlice.reducer,
   side: sideReducer,
   tickets: ticketsSlice.reducer,
   user: userReducer,
+  venueDraft: venueDraftReducer,
 });
 
 type Personal = ReturnType<typeof slices>;

@@ -3,8 +3,10 @@ import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { api, TAGS } from '@/services/api/api';
 import { tokenVault } from '@/services/device/token-vault';
 
+import { draftPhotos } from './draft-photos';
 import type { RootState } from './reducer';
 import { selectSessionStatus, selectUser } from './session';
+import { selectVenueDraft } from './venue-draft';
 
 export const sessionEffects = createListenerMiddleware<RootState>();
 
@@ -28,4 +30,11 @@ sessionEffects.startListening({
     selectSessionStatus(previous) !== 'signedIn',
   effect: (_action, { dispatch }) =>
     void dispatch(api.util.invalidateTags([...TAGS])),
+});
+
+// A draft's photos go when it does, and so with the person.
+sessionEffects.startListening({
+  predicate: (_action, current, previous) =>
+    selectVenueDraft(previous) !== null && selectVenueDraft(current) === null,
+  effect: draftPhotos.clear,
 });

@@ -11,7 +11,7 @@ export interface TypedDay {
   shifts: TypedShift[];
 }
 
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 export function typedWeekOf(hours: readonly Shift[]): TypedDay[] {
   const [spare = { open: '', close: '' }] = hours;
@@ -79,10 +79,15 @@ export const specialHoursForm = v.pipe(
     pattern: v.picklist(HOURS_PATTERNS),
     week,
   }),
-  reading(({ pattern, week, ...range }, refuse) => ({
-    ...range,
-    hours: pattern === 'closed' ? [] : readWeek(week, refuse),
-  })),
+  reading(
+    (
+      { pattern, week, ...range },
+      refuse,
+    ): v.InferInput<typeof specialHours> => ({
+      ...range,
+      hours: pattern === 'closed' ? [] : readWeek(week, refuse),
+    }),
+  ),
   specialHours,
 );
 

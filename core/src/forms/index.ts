@@ -2,4 +2,5 @@
 export * from './hours';
 export * from './position';
 export * from './shift-times';
+export * from './special-hours';
 export * from './venue';

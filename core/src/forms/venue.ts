@@ -28,7 +28,10 @@ const detailFields = {
   ),
 };
 
-export const detailsForm = v.object(detailFields);
+export const detailsForm = v.pipe(
+  v.object(detailFields),
+  v.transform(({ position, ...details }) => ({ ...details, ...position })),
+);
 
 export type TypedDetails = v.InferInput<typeof detailsForm>;
 

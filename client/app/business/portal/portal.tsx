@@ -1,0 +1,83 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Stack } from '@/components/layout';
+import { QueryFallback } from '@/components/query-fallback';
+import { Text } from '@/components/text';
+import { useLanguage } from '@/hooks/use-language';
+import { useOwnedVenueQuery } from '@/services/api/business';
+import type { BusinessPages } from '@/services/navigation';
+import { colors, sizes, space } from '@/theme';
+
+import { SiteFrame } from '../parts/site-frame';
+import { useDesktop } from '../parts/use-desktop';
+import { useWords } from '../use-words';
+import { Menu } from './menu';
+import { PAGES } from './pages';
+
+// Tabs keep a visited page mounted, so what was typed on it is still there on coming back.
+const Tab = createBottomTabNavigator<BusinessPages>();
+
+export function Portal(): ReactElement {
+  const { locale } = useLanguage();
+  const w = useWords();
+  const desktop = useDesktop();
+  const query = useOwnedVenueQuery();
+  const venue = query.data;
+
+  if (!venue)
+    return (
+      <SiteFrame title={w('name')}>
+        <QueryFallback query={query} />
+      </SiteFrame>
+    );
+
+  return (
+    <SiteFrame grey scroll={false} title={venue.name[locale]}>
+      <Tab.Navigator
+        backBehavior="fullHistory"
+        tabBar={() => null}
+        screenOptions={{ headerShown: false, sceneStyle: styles.scene }}
+        layout={({ state, children }) => (
+          <Stack
+            fill
+            style={[styles.columns, desktop && styles.columnsSideBySide]}
+          >
+            <Menu current={state.routeNames[state.index]} />
+            {children}
+          </Stack>
+        )}
+      >
+        {PAGES.map(({ name, Page }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            options={{ title: w(`pages.${name}`) }}
+          >
+            {() => (
+              <ScrollView contentContainerStyle={styles.page}>
+                <Text variant="title" role="heading" aria-level={2}>
+                  {w(`pages.${name}`)}
+                </Text>
+                <Page venue={venue} />
+              </ScrollView>
+            )}
+          </Tab.Screen>
+        ))}
+      </Tab.Navigator>
+    </SiteFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: {
+    gap: 0,
+    width: '100%',
+    maxWidth: sizes.wideColumn,
+    alignSelf: 'center',
+  },
+  columnsSideBySide: { flexDirection: 'row' },
+  scene: { backgroundColor: colors.field },
+  page: { gap: space.lg, padding: space.gutter },
+});
