@@ -16,6 +16,7 @@ export async function expo(
     stdio: 'inherit',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   });
+  process.on('exit', () => child.kill());
   const [exitCode] = await once(child, 'exit');
   if (exitCode) throw new Error(`expo ${args[0]} exited with code ${exitCode}`);
 }

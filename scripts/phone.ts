@@ -3,14 +3,16 @@ import { networkInterfaces } from 'node:os';
 
 import { expo } from './expo';
 
-const address = Object.values(networkInterfaces())
-  .flat()
-  .find(
-    (candidate) => candidate?.family === 'IPv4' && !candidate.internal,
-  )?.address;
-const port = process.env.PORT ?? '3000';
+const { HOST = '0.0.0.0', PORT = '3000' } = process.env;
+
+const address =
+  HOST === '0.0.0.0'
+    ? Object.values(networkInterfaces())
+        .flat()
+        .find((each) => each?.family === 'IPv4' && !each.internal)?.address
+    : HOST;
 const apiUrl =
-  process.env.EXPO_PUBLIC_API_URL ?? (address && `http://${address}:${port}`);
+  process.env.EXPO_PUBLIC_API_URL ?? (address && `http://${address}:${PORT}`);
 
 if (!apiUrl) {
   console.error(
@@ -24,15 +26,17 @@ const demo = spawn(
   ['--import', 'tsx', 'server/cli.ts', 'demo'],
   {
     stdio: ['ignore', 'inherit', 'inherit'],
-    env: { ...process.env, HOST: '0.0.0.0', PORT: port },
+    env: { ...process.env, HOST, PORT },
   },
 );
 
+// Neither half is of use without the other.
+process.on('exit', () => demo.kill());
+process.on('SIGTERM', () => process.exit());
+demo.on('exit', (code) => process.exit(code));
+
 console.log(`The phone will reach the API at ${apiUrl}.`);
-try {
-  await expo(['start', '--lan', '--port', '8081'], {
-    EXPO_PUBLIC_API_URL: apiUrl,
-  });
-} finally {
-  demo.kill();
-}
+await expo(['start', HOST === '127.0.0.1' ? '--localhost' : '--lan'], {
+  EXPO_PUBLIC_API_URL: apiUrl,
+});
+process.exit();

@@ -6,7 +6,6 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
-    <link rel="icon" href="data:," />
     <title>%WEB_TITLE%</title>
     <style>
       html,
