@@ -9,11 +9,13 @@ import { Provider } from 'react-redux';
 
 import { GestureRoot } from '@/components/gesture-root';
 import { watchConnectivity } from '@/services/device/connectivity';
+import { crashReports } from '@/services/device/crash-reports';
 import { loadFonts } from '@/services/device/fonts';
 import { type AppStore, openStore } from '@/services/store/store';
 
 import { Shell } from './shell';
 
+void crashReports.start();
 void SplashScreen.preventAutoHideAsync();
 
 /** Holds the splash screen until the fonts and the saved state are in. */

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useLayoutEffect } from 'react';
 
+import { CrashBoundary } from '@/components/crash-boundary';
 import { DirectionRoot } from '@/components/direction-root';
 import { ToastHost } from '@/components/toast-host';
 import { LanguageContext } from '@/hooks/use-language';
@@ -25,11 +26,13 @@ export function Shell(): ReactElement {
     <LanguageContext value={language}>
       <DirectionRoot>
         <StatusBar style="dark" />
-        <SessionRenewal>
-          <Navigation />
-        </SessionRenewal>
-        <ToastHost />
-        <BackgroundWork />
+        <CrashBoundary>
+          <SessionRenewal>
+            <Navigation />
+          </SessionRenewal>
+          <ToastHost />
+          <BackgroundWork />
+        </CrashBoundary>
       </DirectionRoot>
     </LanguageContext>
   );

@@ -1,5 +1,6 @@
 import { type ComponentType, lazy, type ReactElement, Suspense } from 'react';
 
+import { CrashBoundary } from '@/components/crash-boundary';
 import { Screen } from '@/components/screen';
 import { Skeleton } from '@/components/skeleton';
 
@@ -16,9 +17,11 @@ export function lazyScreen<Props extends object>(
       </Screen>
     );
     return (
-      <Suspense fallback={waiting}>
-        <Loaded {...props} />
-      </Suspense>
+      <CrashBoundary>
+        <Suspense fallback={waiting}>
+          <Loaded {...props} />
+        </Suspense>
+      </CrashBoundary>
     );
   };
 }

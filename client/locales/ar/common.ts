@@ -20,5 +20,10 @@ export const common = {
     stay: 'متابعة الكتابة',
     discard: 'مغادرة',
   },
+  crash: {
+    title: 'حدث خطأ غير متوقع',
+    message: 'حجوزاتك محفوظة. أعد تشغيل التطبيق للمتابعة.',
+    restart: 'إعادة التشغيل',
+  },
   tabs: { home: 'الرئيسية', bookings: 'حجوزاتي', profile: 'حسابي' },
 };

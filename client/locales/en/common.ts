@@ -20,5 +20,10 @@ export const common = {
     stay: 'Keep writing',
     discard: 'Leave',
   },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your bookings are safe. Restart the app to carry on.',
+    restart: 'Restart',
+  },
   tabs: { home: 'Home', bookings: 'Bookings', profile: 'Profile' },
 } as const;
