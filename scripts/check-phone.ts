@@ -26,6 +26,7 @@ const phone = spawn(process.execPath, ['--import', 'tsx', 'scripts/phone.ts'], {
   env: {
     ...process.env,
     CI: '1',
+    EXPO_OFFLINE: '1',
     HOST: '127.0.0.1',
     PORT,
     RCT_METRO_PORT,

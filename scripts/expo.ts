@@ -14,7 +14,7 @@ export async function expo(
   const child = spawn(process.execPath, [EXPO_CLI, ...args], {
     cwd: CLIENT,
     stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...env },
   });
   process.on('exit', () => child.kill());
   const [exitCode] = await once(child, 'exit');

@@ -1,5 +1,7 @@
 import { useAnnouncements } from '@/hooks/notifications/use-announcements';
+import { usePermissionPrompt } from '@/hooks/notifications/use-permission-prompt';
 import { useReadOnSight } from '@/hooks/notifications/use-read-on-sight';
+import { useReminders } from '@/hooks/notifications/use-reminders';
 import { useSystemBadge } from '@/hooks/notifications/use-system-badge';
 import { useAccountSync } from '@/hooks/use-account-sync';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
@@ -13,6 +15,8 @@ export function BackgroundWork(): null {
   useAnnouncements();
   useReadOnSight();
   useSystemBadge();
+  usePermissionPrompt();
+  useReminders();
   useTicketsReady();
   return null;
 }

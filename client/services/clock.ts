@@ -11,6 +11,11 @@ export function currentTime(): Instant {
   return Date.now() + correction;
 }
 
+/** When the device's own clock will reach an instant of the server's. */
+export function onDeviceClock(instant: Instant): Instant {
+  return instant - correction;
+}
+
 export function currentMinute(): Instant {
   return Math.floor(currentTime() / MINUTE) * MINUTE;
 }

@@ -1,4 +1,5 @@
 import type { Bounds, Position } from '@venue-booking/core';
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -7,10 +8,11 @@ import MapView, { type LatLng, Marker, type Region } from 'react-native-maps';
 import type { MapProps } from './map-props';
 import { HereMark, PinMark } from './marks';
 
-/** Google's map crashes an Android build that was made without a key. */
+/** Google's map crashes an Android build that was made without a key. Expo Go has its own. */
 export function isMapAvailable(): boolean {
   return (
     Platform.OS !== 'android' ||
+    isRunningInExpoGo() ||
     Constants.expoConfig?.extra?.androidMapAvailable === true
   );
 }

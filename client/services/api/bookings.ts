@@ -107,16 +107,7 @@ const changesBooking = {
   }),
 };
 
-export const {
-  useUpcomingBookingsQuery,
-  usePastBookingsInfiniteQuery,
-  useBookingQuery,
-  useRequestBookingMutation,
-  useAcceptProposalMutation,
-  useDeclineProposalMutation,
-  useCancelBookingMutation,
-  useWriteReviewMutation,
-} = queries.injectEndpoints({
+export const bookingsApi = queries.injectEndpoints({
   endpoints: (build) => ({
     requestBooking: build.mutation<Booking, NewBooking>({
       query: (body) => ({ url: '/bookings', method: 'POST', body }),
@@ -150,3 +141,14 @@ export const {
     }),
   }),
 });
+
+export const {
+  useUpcomingBookingsQuery,
+  usePastBookingsInfiniteQuery,
+  useBookingQuery,
+  useRequestBookingMutation,
+  useAcceptProposalMutation,
+  useDeclineProposalMutation,
+  useCancelBookingMutation,
+  useWriteReviewMutation,
+} = bookingsApi;

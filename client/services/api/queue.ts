@@ -10,12 +10,7 @@ import { api } from './api';
 const queuePath = (venueId: string): string =>
   `/queue/${encodeURIComponent(venueId)}`;
 
-export const {
-  useQueueQuery,
-  useHeldNumbersQuery,
-  useTakeNumberMutation,
-  useLeaveQueueMutation,
-} = api.injectEndpoints({
+export const queueApi = api.injectEndpoints({
   endpoints: (build) => ({
     queue: build.query<QueueState, string>({
       query: queuePath,
@@ -41,3 +36,10 @@ export const {
     }),
   }),
 });
+
+export const {
+  useQueueQuery,
+  useHeldNumbersQuery,
+  useTakeNumberMutation,
+  useLeaveQueueMutation,
+} = queueApi;

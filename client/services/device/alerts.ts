@@ -50,6 +50,25 @@ function requestFor(
   };
 }
 
+async function replaceReminders(reminders: Reminder[]): Promise<string[]> {
+  const scheduled = await Notifications.getAllScheduledNotificationsAsync();
+  for (const { identifier } of scheduled) {
+    if (!reminders.some(({ id }) => id === identifier))
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  // One that is already due is left alone: Android may be giving it a little late.
+  const coming = reminders.filter(({ due }) => due > Date.now());
+  return Promise.all(
+    coming.map((reminder) =>
+      Notifications.scheduleNotificationAsync(
+        requestFor(reminder, reminder.due),
+      ),
+    ),
+  );
+}
+
+let lastChange = Promise.resolve<string[]>([]);
+
 export const alerts: Alerts = {
   permission: () => Notifications.getPermissionsAsync().then(permissionOf),
 
@@ -72,19 +91,11 @@ export const alerts: Alerts = {
 
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 
-  async setReminders(reminders) {
-    const scheduled = await Notifications.getAllScheduledNotificationsAsync();
-    for (const { identifier } of scheduled) {
-      if (!reminders.some(({ id }) => id === identifier))
-        await Notifications.cancelScheduledNotificationAsync(identifier);
-    }
-    // One that is already due is left alone: Android may be giving it a little late.
-    for (const reminder of reminders.filter(({ due }) => due > Date.now())) {
-      await Notifications.scheduleNotificationAsync(
-        requestFor(reminder, reminder.due),
-      );
-    }
-    return true;
+  setReminders(reminders) {
+    // One at a time, or a slow change could bring back what a later one withdrew.
+    const replace = (): Promise<string[]> => replaceReminders(reminders);
+    lastChange = lastChange.then(replace, replace);
+    return lastChange;
   },
 
   async setBadge(count) {

@@ -27,8 +27,8 @@ export interface Alerts {
   show(alert: Alert): Promise<void>;
   dismiss(id: string): Promise<void>;
   dismissAll(): Promise<void>;
-  /** Withdraws every other reminder. Answers whether the device will give these with the app closed. */
-  setReminders(reminders: Reminder[]): Promise<boolean>;
+  /** Withdraws every other reminder. Answers with the ids of those that the device is yet to give. */
+  setReminders(reminders: Reminder[]): Promise<string[]>;
   setBadge(count: number): Promise<void>;
   /** Also reports the tap that started the app. */
   onTap(listener: (destination: Destination) => void): () => void;

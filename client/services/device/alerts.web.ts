@@ -48,7 +48,7 @@ export const alerts: Alerts = {
     shown.clear();
   },
 
-  setReminders: async () => false,
+  setReminders: async () => [],
 
   setBadge: async () => undefined,
 

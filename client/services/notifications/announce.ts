@@ -14,6 +14,7 @@ import {
   isShownBy,
   openDestination,
 } from './destinations';
+import { reminderIdOf } from './reminders';
 import { detailOf, headlineOf } from './wording';
 
 /** By then, "your number is called" would only mislead. */
@@ -38,7 +39,7 @@ function isStillNews(message: Notification, state: RootState): boolean {
   if (kind !== 'reminder' || start === null) return true;
   return (
     currentTime() < Date.parse(start) &&
-    !state.personal.alerts.remindedHere.includes(bookingId)
+    !state.personal.alerts.remindedHere.includes(reminderIdOf(bookingId))
   );
 }
 

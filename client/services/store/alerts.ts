@@ -4,7 +4,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 interface AlertHistory {
   /** The ids of the unread notifications that have been delivered. */
   delivered: string[];
-  /** The bookings whose reminder the phone itself gives. */
+  /** The ids of the reminders that the phone itself has given, or will. */
   remindedHere: string[];
   askedPermission: boolean;
 }
@@ -22,8 +22,15 @@ export const alertsSlice = createSlice({
     notificationsDelivered(state, { payload }: PayloadAction<string[]>) {
       state.delivered = payload;
     },
-    remindersScheduled(state, { payload }: PayloadAction<string[]>) {
-      state.remindedHere = payload;
+    remindersScheduled(
+      state,
+      {
+        payload: { scheduled, kept },
+      }: PayloadAction<{ scheduled: string[]; kept: string[] }>,
+    ) {
+      const given = (id: string): boolean =>
+        scheduled.includes(id) || state.remindedHere.includes(id);
+      state.remindedHere = kept.filter(given);
     },
     permissionAsked(state) {
       state.askedPermission = true;

@@ -18,8 +18,9 @@ export const standIn = standInAt(process.env.EXPO_PUBLIC_API_URL);
 beforeEach(() => standIn.reset());
 
 /** Starts the whole app with whatever the device holds, from a deep link when given a path. */
-export async function coldStart(path?) {
+export async function coldStart(path?, whileClosed?) {
   if (navigationRef.isReady()) screen.unmount();
+  await whileClosed?.();
   jest
     .mocked(Linking.getInitialURL)
     .mockResolvedValue(path ? `venuebooking:/${path}` : null);

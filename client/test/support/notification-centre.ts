@@ -72,6 +72,7 @@ export const expoNotifications = {
     const kept = JSON.parse(JSON.stringify(request));
     if (kept.trigger.date) centre.scheduled.set(kept.identifier, kept);
     else await centre.present(kept);
+    return kept.identifier;
   },
   getAllScheduledNotificationsAsync: async () => [...centre.scheduled.values()],
   cancelScheduledNotificationAsync: async (id) => centre.scheduled.delete(id),
