@@ -19,6 +19,17 @@ const inRegion = ([lng = 0, lat = 0]: Position): boolean =>
   REGION.south <= lat &&
   lat <= REGION.north;
 
+/** A coast that crosses the date line carries on past it, so that no edge spans the map. */
+function unwrap(ring: Position[]): Position[] {
+  const crosses = [-170, 170].every((edge) =>
+    ring.some(([lng = 0]) => lng / edge > 1),
+  );
+  return ring.map(([lng = 0, lat = 0]) => [
+    crosses && lng < -90 ? lng + 360 : lng,
+    lat,
+  ]);
+}
+
 /** Latitude, longitude, latitude and so on, each in whole steps from the one before. */
 function encode(ring: Position[]): number[] {
   const steps: number[] = [];
@@ -27,10 +38,7 @@ function encode(ring: Position[]): number[] {
     const [lng = 0, lat = 0] = point.map((degrees) =>
       Math.round(degrees * STEPS_PER_DEGREE),
     );
-    // A coast that crosses the date line carries on past it, so that no edge spans the map.
-    const turn = 360 * STEPS_PER_DEGREE;
-    const turns = steps.length > 0 ? Math.round((lng - lastLng) / turn) : 0;
-    const [north, east] = [lat - lastLat, lng - turns * turn - lastLng];
+    const [north, east] = [lat - lastLat, lng - lastLng];
     const spacing = inRegion(point) ? 1 : COARSE_SPACING * STEPS_PER_DEGREE;
     if (Math.hypot(north, east) < spacing) continue;
     steps.push(north, east);
@@ -55,6 +63,7 @@ const ANTARCTIC = -60;
 const rings = land.features
   .flatMap(({ geometry }) => geometry.coordinates.flat())
   .filter((ring) => ring.every(([, lat = 0]) => lat > ANTARCTIC))
+  .map(unwrap)
   .map(encode)
   .filter((steps) => steps.length >= 2 * 4);
 

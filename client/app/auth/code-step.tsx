@@ -44,15 +44,28 @@ export function CodeStep({
 }: CodeStepProps): ReactElement {
   const { t, locale, failure, timeLeft } = useLanguage();
   const toastFailure = useFailureToast();
-  const [verifyCode, { error, isLoading }] = useVerifyCodeMutation();
+  const [verifyCode, { error, isLoading, reset }] = useVerifyCodeMutation();
   const [code, setCode] = useState('');
+  const [resending, setResending] = useState(false);
   const secondsToResend = useCountdown(resendAt);
 
   function handleChange(typed: string): void {
-    const next = codeIn(typed);
+    // Typing or pasting after a refused code starts a new one.
+    const startsOver =
+      error && typed.length > code.length && typed.startsWith(code);
+    const next = codeIn(startsOver ? typed.slice(code.length) : typed);
+    if (next === code) return;
     setCode(next);
-    if (next.length === LIMITS.codeDigits && next !== code)
+    if (next.length === LIMITS.codeDigits)
       void verifyCode({ phone, code: next, locale });
+    else reset();
+  }
+
+  function handleResend(): void {
+    setResending(true);
+    void onResend()
+      .then(() => showToast('success', t('auth.resent')), toastFailure)
+      .finally(() => setResending(false));
   }
 
   return (
@@ -93,12 +106,8 @@ export function CodeStep({
           }
           disabled={secondsToResend > 0}
           needsConnection
-          onPress={() =>
-            onResend().then(
-              () => showToast('success', t('auth.resent')),
-              toastFailure,
-            )
-          }
+          busy={resending}
+          onPress={handleResend}
         />
         <Button
           variant="quiet"

@@ -12,6 +12,8 @@ interface PhoneStepProps {
   why: string;
   initialPhone: string;
   onSubmit(phone: string): Promise<void>;
+  /** No code can be sent for now, but one that was sent earlier still works. */
+  onUseEarlierCode(phone: string, waitSec: number): void;
   onBack?: () => void;
 }
 
@@ -19,11 +21,13 @@ export function PhoneStep({
   why,
   initialPhone,
   onSubmit,
+  onUseEarlierCode,
   onBack,
 }: PhoneStepProps): ReactElement {
   const { t } = useLanguage();
   const form = useSchemaForm(codeRequest, { phone: initialPhone });
   const handleSubmit = form.submit(({ phone }) => onSubmit(phone));
+  const waitSec = form.failure?.retryAfterSec;
 
   return (
     <StepFrame
@@ -53,6 +57,15 @@ export function PhoneStep({
         needsConnection
         onPress={handleSubmit}
       />
+      {waitSec !== undefined && (
+        <Button
+          variant="quiet"
+          label={t('auth.haveCode')}
+          onPress={form.submit(async ({ phone }) =>
+            onUseEarlierCode(phone, waitSec),
+          )}
+        />
+      )}
     </StepFrame>
   );
 }

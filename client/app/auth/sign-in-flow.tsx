@@ -30,6 +30,11 @@ export function SignInFlow({
   const [sent, setSent] = useState<SentCode | null>(null);
   const [step, setStep] = useState<'phone' | 'code'>('phone');
 
+  function awaitCode(typed: string, phone: string, waitSec: number): void {
+    setSent({ typed, phone, resendAt: Date.now() + waitSec * SECOND });
+    setStep('code');
+  }
+
   async function sendCode(typed: string): Promise<void> {
     // Someone who only went back to check the number still has a good code.
     if (sent?.typed !== typed || Date.now() >= sent.resendAt) {
@@ -37,9 +42,8 @@ export function SignInFlow({
         phone: typed,
         locale,
       }).unwrap();
-      setSent({ typed, phone, resendAt: Date.now() + retryAfterSec * SECOND });
-    }
-    setStep('code');
+      awaitCode(typed, phone, retryAfterSec);
+    } else setStep('code');
   }
 
   return step === 'code' && sent ? (
@@ -55,6 +59,7 @@ export function SignInFlow({
       why={t(`auth.reasons.${reason}`)}
       initialPhone={sent?.typed ?? knownPhone ?? ''}
       onSubmit={sendCode}
+      onUseEarlierCode={(typed, waitSec) => awaitCode(typed, typed, waitSec)}
       onBack={onBack}
     />
   );

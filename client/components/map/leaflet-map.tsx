@@ -1,5 +1,3 @@
-import 'leaflet/dist/leaflet.css';
-
 import { wrapLongitude } from '@venue-booking/core';
 import * as Leaflet from 'leaflet';
 import {
@@ -14,7 +12,6 @@ import { View } from 'react-native';
 
 import { useLanguage } from '@/hooks/use-language';
 import { useConfigQuery } from '@/services/api/venues';
-import { mapColors } from '@/theme';
 
 import { IconButton } from '../icon-button';
 import { Divider } from '../layout';
@@ -22,10 +19,9 @@ import { LeafletMarker, LeafletPin } from './leaflet-marker';
 import type { MapProps } from './map-props';
 import { HereMark } from './marks';
 import { OutlineLayer } from './outline-layer';
+import { PinNames } from './pin-names';
 
-import { styles } from './leaflet-map-styles';
-
-const CANVAS_STYLE = { flex: 1, zIndex: 0, background: mapColors.water };
+import { LEAFLET_CSS, styles } from './leaflet-map-styles';
 
 export function LeafletMap({
   frame,
@@ -49,6 +45,7 @@ export function LeafletMap({
       minZoom: 3,
       maxZoom: 18,
       zoomSnap: 0.25,
+      boxZoom: false,
       zoomControl: false,
       attributionControl: false,
       trackResize: false,
@@ -111,16 +108,18 @@ export function LeafletMap({
 
   return (
     <View style={styles.frame}>
+      <style>{LEAFLET_CSS}</style>
       <div
         ref={mount}
         role="application"
         aria-label={t('places.map')}
         dir="ltr"
-        style={CANVAS_STYLE}
+        className="pin-map"
       />
       {map && (
         <>
           {!tileUrl && !config.isLoading && <OutlineLayer map={map} />}
+          {!tileUrl && onPinPress && <PinNames map={map} pins={pins} />}
           {here && (
             <LeafletMarker map={map} position={here}>
               <HereMark />

@@ -119,7 +119,7 @@ export function LeafletPin({
       aria-pressed={pin.selected}
       style={BARE_BUTTON}
     >
-      <PinMark icon={pin.icon} selected={pin.selected} />
+      <PinMark pin={pin} />
     </button>,
     content,
   );

@@ -7,6 +7,8 @@ export interface Pin extends Position {
   label: string;
   icon: IconName;
   selected: boolean;
+  /** How many places it stands for. Above one, the number takes the icon's place. */
+  count: number;
 }
 
 /** What the phone's map and the web's both take. Either fills its parent. */

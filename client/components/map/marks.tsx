@@ -5,31 +5,40 @@ import { useAccent } from '@/hooks/use-accent';
 import { colors, mapColors, radius, shadows, sizes, tones } from '@/theme';
 
 import { Icon } from '../icon';
+import { Text } from '../text';
 import type { Pin } from './map-props';
 
+/** What takes a tap, and the badge that is drawn inside it. */
 export const MARK_SIZE = sizes.touchTarget;
+export const PIN_SIZE = 32;
 
 /** A round badge, centred on the place that it marks. */
-export function PinMark({
-  icon,
-  selected,
-}: Pick<Pin, 'icon' | 'selected'>): ReactElement {
-  const { color } = useAccent();
+export function PinMark({ pin }: { pin: Pin }): ReactElement {
+  const accent = useAccent();
+  const { icon, selected, count } = pin;
+  const color = selected ? colors.onAccent : accent.color;
   return (
     <View style={styles.target}>
       <View
         style={[
           styles.pin,
           selected
-            ? [styles.pinSelected, { backgroundColor: color }]
-            : { borderColor: color },
+            ? [styles.pinSelected, { backgroundColor: accent.color }]
+            : { borderColor: accent.color },
         ]}
       >
-        <Icon
-          name={icon}
-          size={selected ? 20 : 16}
-          color={selected ? colors.onAccent : color}
-        />
+        {count > 1 ? (
+          <Text
+            color={color}
+            weight="bold"
+            allowFontScaling={false}
+            style={styles.count}
+          >
+            {count}
+          </Text>
+        ) : (
+          <Icon name={icon} size={selected ? 20 : 16} color={color} />
+        )}
       </View>
     </View>
   );
@@ -51,8 +60,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   pin: {
-    width: 32,
-    height: 32,
+    width: PIN_SIZE,
+    height: PIN_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,
@@ -66,6 +75,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.page,
   },
+  count: { fontSize: 14, lineHeight: 20 },
   halo: { borderRadius: MARK_SIZE / 2, backgroundColor: mapColors.halo },
   dot: {
     width: 16,

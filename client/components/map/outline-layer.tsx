@@ -6,12 +6,7 @@ import {
   nearestCity,
 } from '@venue-booking/core';
 import * as Leaflet from 'leaflet';
-import {
-  type ReactElement,
-  useCallback,
-  useEffect,
-  useSyncExternalStore,
-} from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import outline from '@/assets/land-outline.json';
 import { useLanguage } from '@/hooks/use-language';
@@ -19,6 +14,7 @@ import { colors, mapColors } from '@/theme';
 
 import { Text } from '../text';
 import { LeafletMarker } from './leaflet-marker';
+import { useView } from './use-view';
 
 import { styles } from './leaflet-map-styles';
 
@@ -38,17 +34,6 @@ const LAND = outline.rings.map((steps) => {
   }
   return ring;
 });
-
-function useView<Value>(map: Leaflet.Map, read: () => Value): Value {
-  const watch = useCallback(
-    (listener: () => void) => {
-      map.on('moveend', listener);
-      return () => void map.off('moveend', listener);
-    },
-    [map],
-  );
-  return useSyncExternalStore(watch, read);
-}
 
 /** Stands in for tiles: the land, the cities' names and, close up, distances from a city's centre. */
 export function OutlineLayer({ map }: { map: Leaflet.Map }): ReactElement {
@@ -94,6 +79,7 @@ export function OutlineLayer({ map }: { map: Leaflet.Map }): ReactElement {
             variant={zoom >= CITY_ZOOM ? 'section' : 'caption'}
             weight="semibold"
             color={colors.mutedOnDisabled}
+            style={zoom >= CITY_ZOOM && styles.cityName}
           >
             {each.name[locale]}
           </Text>
@@ -113,7 +99,7 @@ interface RingProps {
 }
 
 function DistanceRing({ map, city, radiusM }: RingProps): ReactElement {
-  const { distance } = useLanguage();
+  const { t } = useLanguage();
 
   useEffect(() => {
     const ring = Leaflet.circle(city, {
@@ -131,8 +117,12 @@ function DistanceRing({ map, city, radiusM }: RingProps): ReactElement {
       map={map}
       position={{ lat: boundsAround([city], radiusM).north, lng: city.lng }}
     >
-      <Text variant="caption" style={styles.ringLabel}>
-        {distance(radiusM)}
+      <Text
+        variant="caption"
+        color={colors.mutedOnDisabled}
+        style={styles.ringLabel}
+      >
+        {t('units.kilometres', { distance: radiusM / 1000 })}
       </Text>
     </LeafletMarker>
   );

@@ -106,7 +106,7 @@ export function PinMap({
               onPinDrop?.(positionOf(nativeEvent.coordinate))
             }
           >
-            <PinMark icon={pin.icon} selected={pin.selected} />
+            <PinMark pin={pin} />
           </Marker>
         ))}
       </MapView>

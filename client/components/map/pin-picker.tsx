@@ -59,6 +59,7 @@ export function PinPicker({
             label: t('places.pin'),
             icon: 'map-pin',
             selected: true,
+            count: 1,
           },
         ]}
         onPress={handlePlace}

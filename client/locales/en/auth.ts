@@ -14,6 +14,7 @@ export const auth = {
   phoneHint:
     'We will text you a 6-digit code. Add the country code for a number abroad.',
   sendCode: 'Send code',
+  haveCode: 'I already have a code',
   codeTitle: 'Enter the code',
   codeSentTo: 'We texted a 6-digit code to %{phone}',
   code: 'Verification code',

@@ -8,8 +8,8 @@ import {
 /** Further than this is another city. */
 export const NEARBY_M = 50_000;
 
-const FRAMED_VENUES = 10;
-const MARGIN_M = 1200;
+const FRAMED_VENUES = 6;
+const LEAST_MARGIN_M = 400;
 
 /** Where the map opens: around the origin and its nearest venues, or with none nearby, around the nearest anywhere. */
 export function nearestFrame(
@@ -21,5 +21,6 @@ export function nearestFrame(
   const around = nearestFirst
     .slice(0, FRAMED_VENUES)
     .filter((venue) => distanceM(centre, venue) <= NEARBY_M);
-  return boundsAround([centre, ...around], MARGIN_M);
+  const reach = Math.max(0, ...around.map((venue) => distanceM(centre, venue)));
+  return boundsAround([centre, ...around], Math.max(LEAST_MARGIN_M, reach / 3));
 }

@@ -1,10 +1,12 @@
-import type { Bounds } from '@venue-booking/core';
+import { type Bounds, isolate, type VenueSummary } from '@venue-booking/core';
 import { type ReactElement, useMemo, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { CATEGORY_ICONS } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
+import { type Cluster, clustersOf, frameOf } from '@/components/map/clusters';
+import type { Pin } from '@/components/map/map-props';
 import { PinMap } from '@/components/map/pin-map';
 import { RetryNotice } from '@/components/retry-notice';
 import { useLanguage } from '@/hooks/use-language';
@@ -41,7 +43,28 @@ export function VenueMap({ filters }: { filters: VenueFilters }): ReactElement {
   const [movedTo, setMovedTo] = useState<Bounds | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const query = useVenuesInAreaQuery({ ...search, area: searched ?? frame });
-  const venues = query.data?.items ?? [];
+  const { width } = useWindowDimensions();
+  const clusters = clustersOf(
+    query.data?.items ?? [],
+    movedTo ?? searched ?? frame,
+    width,
+  );
+
+  function pinFor(cluster: Cluster<VenueSummary>): Pin {
+    const [{ id, lat, lng, name, category }] = cluster;
+    const others = cluster.length - 1;
+    return {
+      id,
+      lat,
+      lng,
+      label: others
+        ? t('browse.andMore', { name: isolate(name[locale]), others })
+        : name[locale],
+      icon: CATEGORY_ICONS[category],
+      count: cluster.length,
+      selected: cluster.some((venue) => venue.id === selectedId),
+    };
+  }
 
   function searchIn(area: Bounds): void {
     setSearched(area);
@@ -59,6 +82,12 @@ export function VenueMap({ filters }: { filters: VenueFilters }): ReactElement {
     setSelectedId(id);
   }
 
+  function handlePinPress(id: string): void {
+    const cluster = clusters.find(([first]) => first.id === id);
+    if (cluster && cluster.length > 1) setHeldFrame(frameOf(cluster));
+    select(id);
+  }
+
   const handleShowNearest = (): void => setHeldFrame({ ...aroundNearest });
 
   return (
@@ -66,15 +95,8 @@ export function VenueMap({ filters }: { filters: VenueFilters }): ReactElement {
       <PinMap
         frame={frame}
         here={city ? undefined : position}
-        pins={venues.map(({ id, lat, lng, name, category }) => ({
-          id,
-          lat,
-          lng,
-          label: name[locale],
-          icon: CATEGORY_ICONS[category],
-          selected: id === selectedId,
-        }))}
-        onPinPress={select}
+        pins={clusters.map(pinFor)}
+        onPinPress={handlePinPress}
         onPress={() => select(null)}
         onSettle={handleSettle}
       />
