@@ -6,7 +6,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@venue-booking/core';
 
 import type { Handlers } from './backend';
-import { type Settings, SettingsError } from './settings';
+import { OperatorError } from './operator-error';
+import type { Settings } from './settings';
 
 /** Longer than a reverse proxy keeps an idle connection, so that it never reuses one that we closed. */
 const KEEP_ALIVE = 65 * SECOND;
@@ -34,7 +35,7 @@ export async function listen(
   ).on('upgrade', handleUpgrade);
 
   await once(server.listen(PORT, HOST), 'listening').catch(({ code }) => {
-    throw new SettingsError(
+    throw new OperatorError(
       code === 'EADDRINUSE'
         ? `PORT ${PORT} is already in use; stop what is using it, or set another`
         : `Cannot listen on HOST ${HOST} and PORT ${PORT} (${code})`,

@@ -1,6 +1,8 @@
 import { type CountryCode, isSupportedCountry } from 'libphonenumber-js/max';
 import * as v from 'valibot';
 
+import { OperatorError } from './operator-error';
+
 const ARAB_LEAGUE =
   'SA,AE,KW,QA,BH,OM,EG,JO,IQ,LB,SY,YE,PS,MA,DZ,TN,LY,SD,MR,SO,DJ,KM';
 
@@ -74,9 +76,6 @@ const settingsSchema = v.object({
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
-/** A mistake of the operator's. Its message is all that they need to see. */
-export class SettingsError extends Error {}
-
 /** A blank setting counts as unset. No message repeats a value, which may hold a password. */
 export function readSettings(
   environment: Record<string, string | undefined>,
@@ -88,7 +87,7 @@ export function readSettings(
     abortPipeEarly: true,
   });
   if (!result.success)
-    throw new SettingsError(
+    throw new OperatorError(
       result.issues
         .map((issue) => `${v.getDotPath(issue)} ${issue.message}`)
         .join('\n'),

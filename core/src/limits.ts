@@ -25,7 +25,6 @@ export const LIMITS = {
   teamSize: 100,
   photos: 10,
   photoBytes: 15 * 1024 * 1024,
-  photoPixels: 210_000_000,
 
   defaultPage: 20,
   largestPage: 100,

@@ -1,17 +1,18 @@
 import { createBackend } from '../backend';
 import { createLog } from '../log';
+import { OperatorError } from '../operator-error';
 import { webhookSender } from '../services/sms';
-import { type Settings, SettingsError } from '../settings';
+import type { Settings } from '../settings';
 import { run } from './run';
 import { openDatabase } from './storage';
 
 export async function serve(settings: Settings): Promise<void> {
   if (!settings.SMS_WEBHOOK_URL)
-    throw new SettingsError(
+    throw new OperatorError(
       'SMS_WEBHOOK_URL is not set, so nobody could get a sign-in code. To try the app without a gateway, run the demo.',
     );
   if (settings.SMS_NUDGES && !settings.PUBLIC_URL)
-    throw new SettingsError('SMS_NUDGES needs PUBLIC_URL for its links');
+    throw new OperatorError('SMS_NUDGES needs PUBLIC_URL for its links');
 
   const log = createLog('info');
   const backend = await createBackend({

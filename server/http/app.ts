@@ -2,12 +2,12 @@ import { DAY, SECOND } from '@venue-booking/core';
 import cors from 'cors';
 import express, { type Express } from 'express';
 
+import { OperatorError } from '../operator-error';
 import { ROUTES } from '../routes';
 import type { Route } from '../routes/route';
 import type { Runtime } from '../services/context';
 import type { RateLimit } from '../services/rate-limit';
 import { Refusal } from '../services/refusal';
-import { SettingsError } from '../settings';
 import { dispatch } from './dispatch';
 import { handleErrors } from './errors';
 import { logRequests } from './request-log';
@@ -24,7 +24,7 @@ function trustProxy(app: Express, setting: string): void {
   try {
     app.set('trust proxy', Number.isInteger(hops) ? hops : setting);
   } catch {
-    throw new SettingsError(
+    throw new OperatorError(
       'TRUST_PROXY must be a number of proxies, or their addresses with commas between',
     );
   }

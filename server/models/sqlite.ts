@@ -58,6 +58,8 @@ export function openSqlite(path: string): Database {
   file.pragma('journal_mode = WAL');
   // A reopened WAL file falls back to NORMAL, which can lose a commit to a power cut.
   file.pragma('synchronous = FULL');
+  // Otherwise a deleted account would stay readable in the file's free space.
+  file.pragma('secure_delete = ON');
 
   const db = new Kysely<Tables>({
     dialect: {

@@ -1,5 +1,4 @@
-import { LIMITS } from '@venue-booking/core';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 
 import type { Row } from '../models/tables';
 import { invalidInput } from './refusal';
@@ -10,6 +9,9 @@ export const PHOTO_TYPE = 'image/webp';
 
 const CARD_SIDE = 320;
 const DETAIL_SIDE = 1280;
+const LONGEST_SIDE = 32_000;
+const MOST_PIXELS = 210_000_000;
+const MOST_PIXELS_HELD = 52_000_000;
 const ENCODING = { quality: 80, effort: 2 };
 
 /** JPEG, PNG and WebP, by their first bytes. Nothing else reaches a decoder. */
@@ -39,6 +41,13 @@ export async function photoSizes(image: Sharp): Promise<PhotoSizes> {
   return { card, detail };
 }
 
+/** A plain JPEG or PNG is shrunk a few rows at a time. Any other is held whole in memory first. */
+function isTooBig({ width, height, format, isProgressive }: Metadata): boolean {
+  const most =
+    isProgressive || format === 'webp' ? MOST_PIXELS_HELD : MOST_PIXELS;
+  return width * height > most || Math.max(width, height) > LONGEST_SIDE;
+}
+
 function damaged(): never {
   throw invalidInput({ photo: 'damaged_image' });
 }
@@ -49,8 +58,7 @@ export async function readPhoto(file: Buffer): Promise<PhotoSizes> {
     throw invalidInput({ photo: 'unsupported_image' });
 
   const image = sharp(file, { failOn: 'error', limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(damaged);
-  if (width * height > LIMITS.photoPixels)
+  if (isTooBig(await image.metadata().catch(damaged)))
     throw invalidInput({ photo: 'too_big' });
   return photoSizes(image).catch(damaged);
 }

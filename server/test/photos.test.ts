@@ -27,10 +27,14 @@ async function corners(image: Buffer): Promise<string[]> {
 }
 
 /** A PNG whose header claims a size, with no pixels to match. */
-async function pngClaiming(side: number): Promise<Buffer> {
-  const png = await picture().png().toBuffer();
-  png.writeUInt32BE(side, 16);
-  png.writeUInt32BE(side, 20);
+async function pngClaiming(
+  width: number,
+  height: number,
+  progressive = false,
+): Promise<Buffer> {
+  const png = await picture().png({ progressive }).toBuffer();
+  png.writeUInt32BE(width, 16);
+  png.writeUInt32BE(height, 20);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
   return png;
 }
@@ -166,7 +170,13 @@ describe('photos as they come from phones', () => {
       'damaged_image',
       async () => firstHalf(await picture().webp().toBuffer()),
     ],
-    ['a PNG of 900 megapixels', 'too_big', () => pngClaiming(30_000)],
+    ['a PNG of 900 megapixels', 'too_big', () => pngClaiming(30_000, 30_000)],
+    [
+      'an interlaced PNG of 100',
+      'too_big',
+      () => pngClaiming(10_000, 10_000, true),
+    ],
+    ['a PNG five million wide', 'too_big', () => pngClaiming(5_000_000, 20)],
   ])('%s is refused as %s', async (_, code, make) => {
     const { owner } = await (await startApi('sqlite')).venue();
     expect((await upload(owner, await make()).expect(400)).body.fields).toEqual(

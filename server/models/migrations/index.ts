@@ -1,5 +1,6 @@
 import { Migrator } from 'kysely';
 
+import { OperatorError } from '../../operator-error';
 import type { Database } from '../database';
 import * as initial from './001-initial';
 
@@ -19,5 +20,9 @@ export async function migrate({ db, dialect }: Database): Promise<void> {
     db,
     provider: { getMigrations: async () => migrations },
   }).migrateToLatest();
+  if (/previously executed migration .* is missing/.test(String(error)))
+    throw new OperatorError(
+      'This database was last used by a newer version. Install that version, or restore a backup from this one; nothing was changed.',
+    );
   if (error) throw error;
 }
