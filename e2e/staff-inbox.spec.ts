@@ -1,4 +1,5 @@
-import { expect, test } from './support/journey';
+import { expect, signInOnScreen, test } from './support/journey';
+import { colleagueOf } from './support/scenes';
 import {
   acceptRequest,
   declineRequest,
@@ -89,3 +90,119 @@ for (const timezoneId of ['America/Sao_Paulo', 'Asia/Dubai']) {
     expect((await stored()).proposedStart).toBe('2027-01-07T15:30:00.000Z');
   });
 }
+
+test('a new request arrives by itself, chimes and is counted in the tab’s title', async ({
+  open,
+  standIn,
+}) => {
+  const { venue, staff } = await oneRequest(standIn);
+  const page = await open('/staff', { as: staff });
+  await page.getByRole('tab', { name: 'Agenda' }).click();
+  await expect(page).toHaveTitle(/^\(1\) Agenda/);
+  await page.evaluate(() => {
+    const { start } = OscillatorNode.prototype;
+    OscillatorNode.prototype.start = function (when) {
+      window.chimed = true;
+      start.call(this, when);
+    };
+  });
+
+  const omar = await standIn.signIn({ name: 'Omar Saleh' });
+  await omar.book(venue, '2027-01-08 10:00');
+
+  await expect(page).toHaveTitle(/^\(2\) Agenda/);
+  await page.waitForFunction(() => window.chimed);
+  await page.getByRole('tab', { name: 'Inbox, 2 new' }).click();
+  await expect(requestCard(page, 'Omar Saleh')).toBeVisible();
+});
+
+test('an open dialog gives way when a colleague answers first', async ({
+  open,
+  standIn,
+}) => {
+  const { staff, id } = await oneRequest(standIn);
+  const colleague = await colleagueOf(standIn, staff);
+  const page = await open('/staff', { as: staff });
+  await page.getByRole('button', { name: 'Decline' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await colleague.post(`/staff/bookings/${id}/accept`);
+
+  await expect(
+    page.getByText('A colleague has already accepted').first(),
+  ).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByText('All caught up')).toBeVisible();
+});
+
+test('an answer that crosses a colleague’s changes nothing, and says so', async ({
+  open,
+  standIn,
+}) => {
+  const { staff, id, stored } = await oneRequest(standIn);
+  const colleague = await colleagueOf(standIn, staff);
+  const page = await open('/staff', { as: staff, expectedErrors: /409/ });
+  await page.route('**/decline', async (route) => {
+    await colleague.post(`/staff/bookings/${id}/propose`, {
+      start: riyadh('2027-01-07 19:00'),
+    });
+    await route.continue();
+  });
+
+  await declineRequest(page);
+
+  await expect(
+    page.getByRole('button', { name: 'A colleague has already proposed' }),
+  ).toBeVisible();
+  expect((await stored()).status).toBe('proposed');
+});
+
+test('a time that cannot be offered says why, and a full one leads to a proposal', async ({
+  open,
+  standIn,
+}) => {
+  const { staff, stored } = await oneRequest(standIn);
+  await staff.post('/staff/blocks', {
+    start: riyadh('2027-01-07 17:00'),
+    end: riyadh('2027-01-07 19:00'),
+  });
+  const page = await open('/staff', { as: staff, expectedErrors: /409/ });
+
+  await page.getByRole('button', { name: 'Accept' }).click();
+  const time = page.getByRole('textbox', { name: 'Time' });
+  await time.fill('20:30');
+  await expect(page.getByRole('alert')).toContainText('09:00 – 21:00');
+  await time.fill('2590');
+  await time.blur();
+  await expect(page.getByRole('alert')).toContainText('24-hour clock');
+
+  await time.fill('١٨٣٠');
+  await page
+    .getByRole('button', { name: 'Propose 18:30', exact: true })
+    .click();
+  await expect(page.getByRole('alert')).toContainText('Slot taken');
+  expect((await stored()).status).toBe('pending');
+});
+
+test('staff who sign in land in the inbox, and lose it when removed from the team', async ({
+  open,
+  standIn,
+}) => {
+  const { staff, stored } = await oneRequest(standIn);
+  const colleague = await colleagueOf(standIn, staff);
+  await standIn.setClock(riyadh('2027-01-06 09:05'));
+  const page = await open('/sign-in', { expectedErrors: /403/ });
+  await signInOnScreen(page, standIn, colleague.phone);
+  await expect(requestCard(page)).toBeVisible();
+
+  await staff.delete(`/business/team/members/${colleague.user.id}`);
+  await page.reload();
+  await expect(page.getByText('You are not on a venue’s team')).toBeVisible();
+  await expect(requestCard(page)).toHaveCount(0);
+
+  await staff.post('/business/team/invitations', { phone: colleague.phone });
+  await page.reload();
+  await page.getByRole('button', { name: /^Join|^Accept/ }).click();
+  await acceptRequest(page);
+  expect((await stored()).status).toBe('confirmed');
+});

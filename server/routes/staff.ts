@@ -54,14 +54,14 @@ export const staffRoutes = [
     access: 'staff',
     body: decline,
     handle: (context, { params, body }) =>
-      turnDown(context, params.id, 'decline', body.reason),
+      turnDown(context, params.id, 'decline', body.reason, body.seenProposal),
   }),
   route('POST /staff/bookings/:id/propose', {
     summary: 'Propose another time, or replace a proposal',
     access: 'staff',
     body: proposal,
     handle: (context, { params, body }) =>
-      propose(context, params.id, body.start),
+      propose(context, params.id, body.start, body.seenProposal),
   }),
   route('POST /staff/bookings/:id/cancel', {
     summary: 'Cancel a confirmed booking before its start',

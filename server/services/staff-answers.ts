@@ -60,6 +60,15 @@ async function requireRoomFor(
   await requireRoom(context, venue, found(service), span, id);
 }
 
+/** Declining and proposing stay allowed after a colleague's proposal, so the status alone cannot show that two answers crossed. */
+function requireSeen(
+  { proposedStart }: VenueBookingRow,
+  seenProposal: Instant | null | undefined,
+): void {
+  if (seenProposal !== undefined && seenProposal !== proposedStart)
+    throw new Refusal('wrong_state');
+}
+
 export function accept(
   context: StaffWriting,
   id: string,
@@ -75,16 +84,22 @@ export function turnDown(
   id: string,
   action: 'decline' | 'cancel',
   declineReason: string | null,
+  seenProposal?: Instant | null,
 ): Promise<StaffBooking> {
-  return answer(context, id, action, async () => ({ declineReason }));
+  return answer(context, id, action, async (_venue, booking) => {
+    requireSeen(booking, seenProposal);
+    return { declineReason };
+  });
 }
 
 export function propose(
   context: StaffWriting,
   id: string,
   proposedStart: Instant,
+  seenProposal?: Instant | null,
 ): Promise<StaffBooking> {
   return answer(context, id, 'propose', async (venue, booking) => {
+    requireSeen(booking, seenProposal);
     const duration = durationOf(booking);
     if (!isProposable(scheduleOf(venue), duration, proposedStart, context.now))
       throw new Refusal('not_a_slot');

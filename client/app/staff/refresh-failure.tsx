@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/button';
-import { Notice } from '@/components/notice';
+import { RetryNotice } from '@/components/retry-notice';
 import { useLanguage } from '@/hooks/use-language';
 import { useOnline } from '@/hooks/use-online';
 
@@ -16,13 +15,6 @@ export function RefreshFailure({
   const { t } = useLanguage();
   if (!useOnline() || !query.isError) return null;
   return (
-    <Notice message={t('staff.stale')}>
-      <Button
-        size="small"
-        variant="outline"
-        label={t('common.retry')}
-        onPress={() => query.refetch()}
-      />
-    </Notice>
+    <RetryNotice message={t('staff.stale')} onRetry={() => query.refetch()} />
   );
 }

@@ -68,11 +68,11 @@ export const {
       query: (bookingId) => `${bookingPath(bookingId)}/alternatives`,
       providesTags: ['Slots'],
     }),
-    answer: build.mutation<StaffBooking, Answer & { bookingId: string }>({
-      query: ({ bookingId, action, ...body }) => ({
-        url: `${bookingPath(bookingId)}/${action.replace('_', '-')}`,
+    answer: build.mutation<StaffBooking, Answer & { booking: StaffBooking }>({
+      query: ({ booking, action, ...details }) => ({
+        url: `${bookingPath(booking.id)}/${action.replace('_', '-')}`,
         method: 'POST',
-        body,
+        body: { ...details, seenProposal: booking.proposedStart },
       }),
       invalidatesTags: SCHEDULE,
     }),

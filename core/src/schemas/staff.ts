@@ -31,8 +31,14 @@ export const staffBookingsQuery = v.object({
 export const agendaQuery = v.object({ date: localDate });
 export const agendaDaysQuery = v.object(dateRangeFields);
 
-export const decline = v.object({ reason: optionalText(LIMITS.reason) });
-export const proposal = v.object({ start: instant });
+/** The proposal that was on staff's screen, or null for none. Given, it keeps them from undoing a colleague's unseen. */
+const seenProposal = v.optional(v.nullable(instant));
+
+export const decline = v.object({
+  reason: optionalText(LIMITS.reason),
+  seenProposal,
+});
+export const proposal = v.object({ start: instant, seenProposal });
 export const staffCancellation = v.object({ reason: line(LIMITS.reason) });
 
 export const newBlock = v.pipe(

@@ -1,8 +1,10 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import {
   type Agenda,
   isRealDate,
   type LocalDate,
+  SECOND,
   spanOfDate,
 } from '@venue-booking/core';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
@@ -42,7 +44,11 @@ export function AgendaScreen({
     isRealDate(asked) && range.first <= asked && asked <= range.last
       ? asked
       : range.today;
-  const query = useAgendaQuery(date);
+  // The hub tells of bookings, but not of the time that a colleague blocks.
+  const query = useAgendaQuery(date, {
+    pollingInterval: useIsFocused() ? 30 * SECOND : 0,
+    skipPollingIfUnfocused: true,
+  });
   const zoneNote = dates.zoneNote(spanOfDate(date, timeZone).end, timeZone);
 
   // Today is left out of the address, so that a screen left on it moves on at midnight.

@@ -57,7 +57,9 @@ export function ReasonDialog({
           variant="danger"
           label={t(`staff.reason.${purpose}.confirm`)}
           busy={dialog.sending !== null}
-          onPress={form.submit((values) => send({ action, ...values }))}
+          onPress={form.submit((values) =>
+            send({ action, reason: values.reason }),
+          )}
         />
       }
     >

@@ -48,7 +48,7 @@ export function useAnswer(booking: StaffBooking): Answering {
   async function send(answer: Answer): Promise<void> {
     setSending(answer);
     try {
-      await answerBooking({ bookingId: booking.id, ...answer }).unwrap();
+      await answerBooking({ booking, ...answer }).unwrap();
       showToast('success', done(answer.action));
     } catch (error) {
       if (failureOf(error).code !== 'wrong_state') throw error;
