@@ -12,6 +12,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
 import { expo } from './expo';
+import { writeServiceWorker } from './service-worker';
 
 const OUTPUT = resolve('dist/web');
 const FINGERPRINT = resolve('dist/web.fingerprint');
@@ -37,6 +38,7 @@ function fingerprintSources(): string {
     ...sources,
     'package-lock.json',
     'scripts/build-web.ts',
+    'scripts/service-worker.ts',
   ]) {
     hash.update(path).update(readFileSync(path));
   }
@@ -62,6 +64,7 @@ if (!upToDate) {
   await expo(['export', '--platform', 'web', '--output-dir', staging], {
     EXPO_PUBLIC_API_URL: '',
   });
+  await writeServiceWorker(staging);
   await Promise.all(
     filesIn(staging)
       .filter((path) => COMPRESSIBLE.test(path))

@@ -5,6 +5,7 @@ import { useReminders } from '@/hooks/notifications/use-reminders';
 import { useSystemBadge } from '@/hooks/notifications/use-system-badge';
 import { useAccountSync } from '@/hooks/use-account-sync';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
+import { useOfflineStart } from '@/hooks/use-offline-start';
 
 import { useTicketsReady } from './customer/ticket/use-tickets-ready';
 
@@ -18,5 +19,6 @@ export function BackgroundWork(): null {
   usePermissionPrompt();
   useReminders();
   useTicketsReady();
+  useOfflineStart();
   return null;
 }

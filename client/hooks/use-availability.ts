@@ -14,7 +14,7 @@ export interface Availability {
   days: DayAvailability[] | undefined;
   /** The first day with a free time, or today when there is none. */
   firstFree: LocalDate | undefined;
-  query: ReturnType<typeof useDaysQuery>;
+  query: { error?: unknown; isFetching: boolean; refetch(): unknown };
 }
 
 export function useAvailability(

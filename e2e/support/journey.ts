@@ -58,6 +58,7 @@ export const test = base.extend({
           baseURL: standIn.url,
           viewport: { width: 390, height: 844 },
           timezoneId: 'Asia/Riyadh',
+          serviceWorkers: 'block',
           locale,
           storageState: firstLaunch
             ? undefined
