@@ -32,7 +32,7 @@ export async function createBackend(
   const runtime: Runtime = {
     ...parts,
     events: new EventBus(log),
-    venueIndex: new VenueIndex(),
+    venueIndex: new VenueIndex(database.db),
   };
   const rateLimit = createRateLimit(parts.settings.RATE_LIMIT_PER_MINUTE);
   const app = createApp(
@@ -42,7 +42,7 @@ export async function createBackend(
   );
 
   await migrate(database);
-  await runtime.venueIndex.catchUp(database.db);
+  await runtime.venueIndex.catchUp();
   await runtime.events.connect(database);
   const hub = new Hub(runtime, rateLimit);
 

@@ -58,3 +58,31 @@ export function bboxOf({ west, south, east, north }: Bounds): string {
     .map((degrees) => degrees.toFixed(5))
     .join(',');
 }
+
+/** In the three rules below, an area whose west exceeds its east crosses the date line. */
+export function centreOf({ west, south, east, north }: Bounds): Position {
+  const across = west <= east ? 0 : 180;
+  return {
+    lat: (south + north) / 2,
+    lng: wrapLongitude((west + east) / 2 + across),
+  };
+}
+
+/** Only `area` may cross the date line. */
+export function boundsOverlap(cell: Bounds, area: Bounds): boolean {
+  const [reachesWest, reachesEast] = [
+    cell.east >= area.west,
+    cell.west <= area.east,
+  ];
+  return (
+    cell.north >= area.south &&
+    cell.south <= area.north &&
+    (area.west <= area.east
+      ? reachesWest && reachesEast
+      : reachesWest || reachesEast)
+  );
+}
+
+export function isInside({ lat, lng }: Position, area: Bounds): boolean {
+  return boundsOverlap({ west: lng, south: lat, east: lng, north: lat }, area);
+}

@@ -108,10 +108,16 @@ export async function* allVenues(db: Db): AsyncGenerator<VenueRow> {
   }
 }
 
-export async function venuesWithIds(
+export function venuesRevisedAfter(
   db: Db,
-  ids: readonly string[],
+  revision: number,
+  limit: number,
 ): Promise<VenueRow[]> {
-  if (ids.length === 0) return [];
-  return db.selectFrom('venues').selectAll().where('id', 'in', ids).execute();
+  return db
+    .selectFrom('venues')
+    .selectAll()
+    .where('revision', '>', revision)
+    .orderBy('revision')
+    .limit(limit)
+    .execute();
 }

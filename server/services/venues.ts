@@ -1,4 +1,5 @@
 import {
+  centreOf,
   type Page,
   type Review,
   searchWords,
@@ -17,7 +18,6 @@ import {
   lockVenue,
   scheduleOf,
   type VenueRow,
-  venuesWithIds,
 } from '../models/venues';
 import type { AsStaff, Context, Writing } from './context';
 import { pageOf, type PageQuery, pageRequest } from './paging';
@@ -32,6 +32,9 @@ import {
 
 const NEWEST_REVIEWS = 5;
 
+/** Where a list starts from when its query names neither a position nor an area. */
+const RIYADH = { lat: 24.7136, lng: 46.6753 };
+
 /** To customers, a venue that is paused, suspended or closed does not exist. */
 export function active<Row extends Parameters<typeof isActive>[0]>(
   venue: Row | undefined,
@@ -41,29 +44,20 @@ export function active<Row extends Parameters<typeof isActive>[0]>(
 }
 
 export async function listVenues(
-  { runtime, db, now }: Context,
+  { runtime, now }: Context,
   query: InferOutput<typeof venuesQuery>,
 ): Promise<Page<VenueSummary>> {
-  const { lat, lng, category, bbox, q } = query;
-  const origin =
-    lat === undefined || lng === undefined ? undefined : { lat, lng };
+  const { lat, lng, category, bbox: bounds, q } = query;
+  const position = lat === undefined || lng === undefined ? null : { lat, lng };
+  const origin = position ?? (bounds ? centreOf(bounds) : RIYADH);
   const matches = await runtime.venueIndex.search(
-    db,
-    { origin, category, bounds: bbox, words: searchWords(q ?? '') },
+    { origin, category, bounds, words: searchWords(q ?? '') },
     pageRequest(query, 'asc'),
   );
   const { items, nextCursor } = pageOf(matches, query, ({ key }) => key);
-  const rows = await venuesWithIds(
-    db,
-    items.map(({ id }) => id),
-  );
   return {
-    items: items.map(({ id, key }) =>
-      venueSummary(
-        found(rows.find((row) => row.id === id)),
-        origin ? key : null,
-        now,
-      ),
+    items: items.map(({ venue, key }) =>
+      venueSummary(venue, position && key, now),
     ),
     nextCursor,
   };

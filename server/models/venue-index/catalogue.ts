@@ -1,0 +1,123 @@
+import {
+  type Bounds,
+  boundsOverlap,
+  type Category,
+  distanceM,
+  isInside,
+  type Position,
+} from '@venue-booking/core';
+import { TypedFastBitSet } from 'typedfastbitset';
+
+import type { Keyset, PageRequest } from '../keyset';
+import { PlaceTree } from './place-tree';
+import { WordIndex } from './word-index';
+
+export interface Listed extends Position {
+  id: string;
+  category: Category;
+  searchText: string;
+}
+
+export interface Search {
+  origin: Position;
+  category?: Category | undefined;
+  bounds?: Bounds | undefined;
+  words: string[];
+}
+
+/** Its key is its distance in whole metres. */
+export interface Match<Venue> extends Keyset {
+  venue: Venue;
+}
+
+/** Up to this many matches, measuring each is quicker than finding them in the tree. */
+const FEW = 400;
+
+/** Covers the rounding of distances to whole metres. */
+const SLACK_M = 1;
+
+function precedes(a: Keyset, b: Keyset): boolean {
+  return a.key < b.key || (a.key === b.key && a.id < b.id);
+}
+
+/** Venues by place, category and name. Each has a numbered slot, so that a set of them is a set of bits. */
+export class Catalogue<Venue extends Listed> {
+  readonly #venues: Venue[] = [];
+  readonly #slotById = new Map<string, number>();
+  readonly #listed = new TypedFastBitSet();
+  readonly #byCategory = new Map<Category, TypedFastBitSet>();
+  readonly #byWord = new WordIndex();
+  readonly #byPlace = new PlaceTree((slot) => this.#at(slot));
+
+  /** Adds the venue, or replaces what was known of it. */
+  list(venue: Venue): void {
+    this.unlist(venue.id);
+    const slot = this.#slotById.get(venue.id) ?? this.#venues.length;
+    this.#slotById.set(venue.id, slot);
+    this.#venues[slot] = venue;
+    this.#listed.add(slot);
+    this.#inCategory(venue.category).add(slot);
+    this.#byWord.add(slot, venue.searchText);
+    this.#byPlace.add(slot);
+  }
+
+  unlist(id: string): void {
+    const slot = this.#slotById.get(id);
+    if (slot === undefined || !this.#listed.has(slot)) return;
+    const { category, searchText } = this.#at(slot);
+    this.#listed.remove(slot);
+    this.#inCategory(category).remove(slot);
+    this.#byWord.remove(slot, searchText);
+    this.#byPlace.remove(slot);
+  }
+
+  /** One page of the matches, nearest first. */
+  search(
+    { origin, category, bounds, words }: Search,
+    page: PageRequest,
+  ): Match<Venue>[] {
+    const wanted = words.reduce(
+      (slots, word) => slots.new_intersection(this.#byWord.holding(word)),
+      category ? this.#inCategory(category) : this.#listed,
+    );
+    const nearest: Match<Venue>[] = [];
+    const reachM = (): number => nearest[page.limit - 1]?.key ?? Infinity;
+
+    const visit = (slot: number): void => {
+      if (!wanted.has(slot)) return;
+      const venue = this.#at(slot);
+      if (bounds && !isInside(venue, bounds)) return;
+      const key = Math.round(distanceM(origin, venue));
+      if (key > reachM()) return;
+      const match = { key, id: venue.id, venue };
+      if (!precedes(page, match)) return;
+      nearest.splice(
+        nearest.findLastIndex((other) => precedes(other, match)) + 1,
+        0,
+        match,
+      );
+      if (nearest.length > page.limit) nearest.pop();
+    };
+
+    if (words.length > 0 && wanted.size() <= FEW) wanted.forEach(visit);
+    else
+      this.#byPlace.walk(origin, {
+        visit,
+        enters: (cell, nearestM, farthestM) =>
+          nearestM - SLACK_M <= reachM() &&
+          farthestM + SLACK_M >= page.key &&
+          (!bounds || boundsOverlap(cell, bounds)),
+      });
+    return nearest;
+  }
+
+  #at(slot: number): Venue {
+    return this.#venues[slot] as Venue;
+  }
+
+  #inCategory(category: Category): TypedFastBitSet {
+    const slots = this.#byCategory.get(category) ?? new TypedFastBitSet();
+    this.#byCategory.set(category, slots);
+    return slots;
+  }
+}
