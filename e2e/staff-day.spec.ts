@@ -164,3 +164,26 @@ test('the queue console gives numbers and calls them in turn', async ({
   await button(page, 'Finish number 2').click();
   await expect(page.getByText('The line is empty')).toBeVisible();
 });
+
+test('what is over is folded away, but a visit left unmarked stays in view', async ({
+  open,
+  standIn,
+}) => {
+  const salon = await standIn.registerVenue();
+  const customer = await standIn.signIn();
+  await confirmedBooking(salon, customer, '2027-01-06 10:00');
+  for (const time of ['11:00', '12:00', '13:00']) {
+    const { id } = await confirmedBooking(
+      salon,
+      customer,
+      `2027-01-06 ${time}`,
+    );
+    await salon.staff.post(`/staff/bookings/${id}/complete`);
+  }
+  await standIn.setClock(riyadh('2027-01-06 17:00'));
+  const page = await open('/staff/agenda', { as: salon.staff });
+
+  await expect(button(page, /Noura/)).toHaveText([/^10:00.*Confirmed/]);
+  await button(page, 'Show earlier today (3)').click();
+  await expect(button(page, /Noura/)).toHaveCount(4);
+});

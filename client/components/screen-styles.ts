@@ -19,7 +19,7 @@ export const styles = StyleSheet.create({
     paddingTop: space.lg,
     paddingBottom: space.xl,
   },
-  tabHeader: { minHeight: 60, paddingTop: space.md },
+  tabHeader: { minHeight: 60, paddingTop: space.md, paddingBottom: space.sm },
   header: { minHeight: 56, paddingHorizontal: space.sm },
   headerRule: { borderBottomWidth: 1, borderBottomColor: colors.border },
   title: { flex: 1 },

@@ -72,10 +72,6 @@ export function TabBar({
               style={styles.tab}
               onPress={handlePress}
             >
-              <View>
-                {options.tabBarIcon?.({ focused, color, size: 24 })}
-                <CountBadge count={badge} />
-              </View>
               <Text
                 variant="caption"
                 weight="semibold"
@@ -84,6 +80,10 @@ export function TabBar({
               >
                 {label}
               </Text>
+              <View>
+                {options.tabBarIcon?.({ focused, color, size: 24 })}
+                <CountBadge count={badge} />
+              </View>
             </Touchable>
           );
         })}
@@ -105,6 +105,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
   },
   tab: {
+    // The icon is drawn first, but its count is read after the label.
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
     flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',

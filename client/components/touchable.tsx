@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useLanguage } from '@/hooks/use-language';
 import { sizes } from '@/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -19,11 +20,15 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 export function Touchable({
   style,
   role = 'button',
+  'aria-label': label,
   ...rest
 }: TouchableProps): ReactElement {
+  const { digits } = useLanguage();
   return (
     <Pressable
       role={role}
+      // Voice control matches the label against what is written on the control.
+      aria-label={label && digits(label)}
       style={({ pressed }) => [
         styles.target,
         style,

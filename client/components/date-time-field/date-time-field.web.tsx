@@ -71,7 +71,9 @@ export function DateTimeField({
       <Row wrap align="stretch" role="group" aria-label={label}>
         <Card
           variant="grey"
-          aria-label={t('calendar.changeDate', { date: dates.bothDates(date) })}
+          aria-label={t('calendar.changeDate', {
+            date: `${dates.gregorian(date)} ${dates.hijri(date)}`,
+          })}
           style={[styles.day, { flexBasis: textLength(200) }]}
           onPress={() => setPickingDate(true)}
         >
@@ -79,12 +81,11 @@ export function DateTimeField({
             <DualDate date={date} />
           </IconRow>
         </Card>
-        <View style={[styles.time, { flexBasis: textLength(112) }]}>
+        <View style={[styles.time, { flexBasis: textLength(84) }]}>
           <TextBox
             figures
             large
             selectTextOnFocus
-            icon="clock"
             inputMode="numeric"
             aria-label={t('calendar.time')}
             invalid={unreadable || error !== undefined}
@@ -117,6 +118,7 @@ const styles = StyleSheet.create({
     flexGrow: 100,
     flexShrink: 1,
     justifyContent: 'center',
+    paddingHorizontal: space.md,
     paddingVertical: space.xs,
   },
   time: { flexGrow: 1, flexShrink: 1 },

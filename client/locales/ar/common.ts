@@ -13,7 +13,7 @@ export const common = {
   notFound: 'هذه الصفحة غير موجودة',
   goHome: 'إلى الرئيسية',
   rating: 'التقييم %{stars} من 5',
-  withBadge: '%{label}، الجديد: %{total}',
+  withBadge: '%{label} (%{total})',
   leave: {
     title: 'المغادرة دون إرسال؟',
     message: 'ستفقد ما كتبته.',

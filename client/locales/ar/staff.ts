@@ -115,6 +115,7 @@ export const staff = {
       other: '%{count} حجز',
     },
     afterMidnight: 'بعد منتصف الليل',
+    showEarlier: 'عرض ما مضى من اليوم (%{total})',
     freeUntil: 'متاح حتى %{time}',
     roomUntil: 'يتّسع للمزيد حتى %{time}',
     blockFree: '%{from} %{state}. حجب هذا الوقت',

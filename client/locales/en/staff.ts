@@ -108,6 +108,7 @@ export const staff = {
     nextWeek: 'Next week',
     bookings: { one: '1 booking', other: '%{count} bookings' },
     afterMidnight: 'After midnight',
+    showEarlier: 'Show earlier today (%{total})',
     freeUntil: 'Free until %{time}',
     roomUntil: 'Room for more until %{time}',
     blockFree: '%{from} %{state}. Block this time',

@@ -27,7 +27,10 @@ export function createLanguage(locale: Locale, arabicDigits: boolean) {
 
     /** `Text` does this itself; call it only for words that are shown some other way. */
     digits: (text: string): string =>
-      arabicDigits && locale === 'ar' ? toArabicIndicDigits(text) : text,
+      arabicDigits && locale === 'ar'
+        ? // Beside these digits a middle dot reads as a zero.
+          toArabicIndicDigits(text).replace(/ · /g, '، ')
+        : text,
 
     address: (venue: Pick<VenueRef, 'address' | 'addressAr'>): string =>
       (locale === 'ar' && venue.addressAr) || venue.address,

@@ -18,6 +18,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('expo-camera', () => ({
+  Camera: { requestCameraPermissionsAsync: jest.fn() },
+  CameraView: 'CameraView',
+}));
+
 jest.mock('expo-crypto', () => ({
   getRandomBytes: require('node:crypto').randomBytes,
 }));

@@ -5,13 +5,13 @@ import {
   factsOf,
 } from '@venue-booking/core';
 import { type ReactElement, useState } from 'react';
-import { Linking } from 'react-native';
 
 import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { DualDate } from '@/components/dual-date';
 import { Stack } from '@/components/layout';
 import { Text } from '@/components/text';
+import { useCall } from '@/hooks/use-call';
 import { useFailureToast } from '@/hooks/use-failure-toast';
 import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
@@ -24,6 +24,7 @@ export function Cancellation({
   booking: Booking;
 }): ReactElement | null {
   const { t } = useLanguage();
+  const call = useCall();
   const toastFailure = useFailureToast();
   const [cancel, { isLoading }] = useCancelBookingMutation();
   const [confirming, setConfirming] = useState(false);
@@ -44,7 +45,7 @@ export function Cancellation({
             variant="outline"
             icon="phone"
             label={t('booking.call')}
-            onPress={() => void Linking.openURL(`tel:${phone}`)}
+            onPress={() => call(phone)}
           />
         )}
         <Text variant="caption" align="center">

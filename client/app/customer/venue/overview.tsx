@@ -7,7 +7,7 @@ import {
   type Venue,
 } from '@venue-booking/core';
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconRow } from '@/components/icon-row';
 import { Row, Stack } from '@/components/layout';
@@ -15,10 +15,10 @@ import { Stars } from '@/components/stars';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useCall } from '@/hooks/use-call';
 import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
 import { useAppSelector } from '@/hooks/use-store';
-import { showToast } from '@/services/toast';
 import { colors, tones } from '@/theme';
 
 import { OpenStatus } from '../browsing/open-status';
@@ -36,6 +36,8 @@ export function Overview({
   nextSpecial,
 }: OverviewProps): ReactElement {
   const { t, locale, address, distance, dates } = useLanguage();
+  const call = useCall();
+  const { phone } = venue;
   const now = useNow();
   const device = useAppSelector(({ place }) => place.position);
 
@@ -89,19 +91,15 @@ export function Overview({
             </Text>
           )}
         </IconRow>
-        {venue.phone && (
+        {phone && (
           <Touchable
-            aria-label={t('venue.callNumber', { phone: venue.phone })}
+            aria-label={t('venue.callNumber', { phone })}
             style={styles.call}
-            onPress={() =>
-              Linking.openURL(`tel:${venue.phone}`).catch(() =>
-                showToast('error', t('venue.cannotCall')),
-              )
-            }
+            onPress={() => call(phone)}
           >
             <IconRow icon="phone" color={tones.blue.color}>
               <Text variant="label" color={tones.blue.color}>
-                {leftToRight(venue.phone)}
+                {leftToRight(phone)}
               </Text>
             </IconRow>
           </Touchable>

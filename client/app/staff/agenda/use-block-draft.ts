@@ -4,6 +4,7 @@ import {
   type Instant,
   MINUTE,
   type ReadyBlockLabel,
+  type Service,
   type Span,
   spanFrom,
 } from '@venue-booking/core';
@@ -30,17 +31,29 @@ export function useBlockDraft(tapped: Span, agenda: Agenda) {
   const [chosen, setChosen] = useState<Partial<BlockDraft>>({});
 
   const holds = holdsOf(agenda);
-  const withRoom = capacitiesOf(venue).find((capacity) =>
-    hasRoom(holds, spanFrom(tapped.start, 1), capacity),
+  const fits = (serviceId: string | null, span: Span): boolean =>
+    capacitiesOf(venue).some(
+      (capacity) =>
+        capacity.serviceId === serviceId && hasRoom(holds, span, capacity),
+    );
+  const fitsWhole = ({ id, durationMin }: Service): boolean =>
+    fits(id, spanFrom(tapped.start, durationMin));
+  const [usualServiceId] = useState(
+    () =>
+      (
+        venue.services.find(fitsWhole) ??
+        venue.services.find(({ id }) => fits(id, tapped))
+      )?.id ?? null,
   );
-  const [usualServiceId] = useState(withRoom?.serviceId ?? null);
 
   const { purpose = 'walk_in', start = tapped.start } = chosen;
   const forCustomer = purpose === 'walk_in' || purpose === 'phone_booking';
   const { serviceId = forCustomer ? usualServiceId : null } = chosen;
   const service = venue.services.find(({ id }) => id === serviceId);
   const usualLength =
-    service?.durationMin ?? (tapped.end - tapped.start) / MINUTE;
+    service && fitsWhole(service)
+      ? service.durationMin
+      : (tapped.end - tapped.start) / MINUTE;
 
   const draft: BlockDraft = {
     ownLabel: '',

@@ -43,6 +43,7 @@ export function AnswerButtons({
   const now = useNow();
   const toastFailure = useFailureToast();
   const [asking, setAsking] = useState<Action | null>(null);
+  const [ownWords, setOwnWords] = useState('');
   const { sending, explain } = answering;
 
   async function send(answer: Answer): Promise<void> {
@@ -96,7 +97,12 @@ export function AnswerButtons({
 
       {asking === 'propose' && <ProposeDialog {...dialog} />}
       {(asking === 'decline' || asking === 'cancel') && (
-        <ReasonDialog action={asking} {...dialog} />
+        <ReasonDialog
+          action={asking}
+          ownWords={ownWords}
+          onOwnWords={setOwnWords}
+          {...dialog}
+        />
       )}
       {asking === 'no_show' && (
         <ConfirmDialog

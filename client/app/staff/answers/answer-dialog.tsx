@@ -3,9 +3,11 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { Dialog } from '@/components/dialog';
 import { DualDate } from '@/components/dual-date';
+import { FormFailure } from '@/components/form-fields';
 import { Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useLanguage } from '@/hooks/use-language';
+import type { Failure } from '@/services/api/failure';
 import { useStaffBookingQuery } from '@/services/api/staff';
 import { showToast } from '@/services/toast';
 
@@ -22,7 +24,9 @@ export interface AnswerDialogProps extends Pick<
 
 interface FrameProps extends Omit<AnswerDialogProps, 'send'> {
   title: string;
-  footer: ReactNode;
+  /** Pinned above the button, as the content may be scrolled anywhere. */
+  failure: Failure | null;
+  button: ReactNode;
   children: ReactNode;
 }
 
@@ -31,15 +35,17 @@ export function AnswerDialog({
   booking,
   sending,
   explain,
+  failure,
+  button,
   children,
-  ...dialog
+  title,
+  onClose,
 }: FrameProps): ReactElement {
   const language = useLanguage();
   const [opened] = useState(booking);
   const { data: latest } = useStaffBookingQuery(booking.id);
   const overtaken =
     latest && !sending && hasChanged(opened, latest) ? explain(latest) : null;
-  const { onClose } = dialog;
 
   useEffect(() => {
     if (overtaken === null) return;
@@ -48,7 +54,16 @@ export function AnswerDialog({
   }, [overtaken, onClose]);
 
   return (
-    <Dialog {...dialog}>
+    <Dialog
+      title={title}
+      onClose={onClose}
+      footer={
+        <Stack fill gap="sm">
+          <FormFailure failure={failure} />
+          {button}
+        </Stack>
+      }
+    >
       <Stack gap="xs">
         <Text variant="cardTitle" userText>
           {personOf(booking, language)}

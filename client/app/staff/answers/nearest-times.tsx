@@ -4,6 +4,7 @@ import {
   type StaffBooking,
 } from '@venue-booking/core';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { DualDate } from '@/components/dual-date';
@@ -11,6 +12,7 @@ import { Field } from '@/components/field';
 import { Row, Stack } from '@/components/layout';
 import { QueryFallback } from '@/components/query-fallback';
 import { useLanguage } from '@/hooks/use-language';
+import { useNow } from '@/hooks/use-now';
 import { useAlternativesQuery } from '@/services/api/staff';
 import { sizes } from '@/theme';
 
@@ -34,6 +36,7 @@ export function NearestTimes({
   const starts = (query.data?.starts ?? [])
     .filter((start) => start !== booking.proposedStart)
     .map((start) => Date.parse(start));
+  const today = localDateAt(useNow(), timeZone);
   const dateOf = (start: Instant): string => localDateAt(start, timeZone);
 
   return (
@@ -49,7 +52,7 @@ export function NearestTimes({
       )}
       {[...new Set(starts.map(dateOf))].map((date) => (
         <Stack key={date} gap="xs">
-          <DualDate variant="caption" date={date} />
+          <DualDate variant="caption" date={date} today={today} />
           <Row wrap>
             {starts
               .filter((start) => dateOf(start) === date)
@@ -59,6 +62,7 @@ export function NearestTimes({
                   needsConnection
                   size="small"
                   variant="tinted"
+                  style={styles.time}
                   label={dates.time(start, timeZone)}
                   aria-label={t('staff.propose.sendTime', {
                     time: dates.moment(start, timeZone),
@@ -73,3 +77,5 @@ export function NearestTimes({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ time: { minWidth: '22%' } });

@@ -11,7 +11,6 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/button';
 import { DateTimeField } from '@/components/date-time-field/date-time-field';
 import { Divider } from '@/components/layout';
-import { Notice } from '@/components/notice';
 import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
 import { type Failure, failureOf } from '@/services/api/failure';
@@ -24,8 +23,7 @@ export function ProposeDialog({
   send,
   ...dialog
 }: AnswerDialogProps): ReactElement {
-  const language = useLanguage();
-  const { t, dates } = language;
+  const { t, dates } = useLanguage();
   const venue = useVenue();
   const now = useNow();
   const { booking, sending } = dialog;
@@ -57,9 +55,9 @@ export function ProposeDialog({
     <AnswerDialog
       {...dialog}
       title={t('staff.propose.title')}
-      footer={
+      failure={failure?.code === 'unauthorized' ? null : failure}
+      button={
         <Button
-          grow
           needsConnection
           icon="send"
           label={
@@ -93,9 +91,6 @@ export function ProposeDialog({
           setFailure(null);
         }}
       />
-      {failure && failure.code !== 'unauthorized' && (
-        <Notice tone="danger" message={language.failure(failure)} />
-      )}
     </AnswerDialog>
   );
 }

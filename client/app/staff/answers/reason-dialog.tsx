@@ -10,7 +10,6 @@ import type { GenericSchema } from 'valibot';
 
 import { Button } from '@/components/button';
 import { ChoiceField } from '@/components/choice-field';
-import { FormFailure } from '@/components/form-fields';
 import { TextField } from '@/components/text-field';
 import { useLanguage } from '@/hooks/use-language';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -23,24 +22,34 @@ type ReasonSchema = GenericSchema<
 >;
 type ReasonChoice = ReadyReason | 'other';
 
+interface ReasonDialogProps extends AnswerDialogProps {
+  action: 'decline' | 'cancel';
+  /** Kept by the parent, so that a stray tap beside the dialog loses nothing. */
+  ownWords: string;
+  onOwnWords(words: string): void;
+}
+
 /** Declines a request, withdraws a proposal or cancels a booking, and says why. */
 export function ReasonDialog({
   action,
+  ownWords,
+  onOwnWords,
   send,
   ...dialog
-}: AnswerDialogProps & { action: 'decline' | 'cancel' }): ReactElement {
+}: ReasonDialogProps): ReactElement {
   const { t, reason, fieldError } = useLanguage();
   const schema: ReasonSchema =
     action === 'cancel' ? staffCancellation : decline;
-  const form = useSchemaForm(schema, { reason: '' });
-  const [choice, setChoice] = useState<ReasonChoice>();
-  const [ownWords, setOwnWords] = useState('');
+  const form = useSchemaForm(schema, { reason: ownWords });
+  const [choice, setChoice] = useState<ReasonChoice | undefined>(
+    ownWords ? 'other' : undefined,
+  );
   const purpose = dialog.booking.status === 'proposed' ? 'withdraw' : action;
   const error = fieldError(form.formState.errors.reason?.message as FieldCode);
 
   function handleChange(chosen: ReasonChoice, words: string): void {
     setChoice(chosen);
-    setOwnWords(words);
+    onOwnWords(words);
     form.setValue('reason', chosen === 'other' ? words : chosen, {
       shouldValidate: form.formState.isSubmitted,
     });
@@ -50,9 +59,9 @@ export function ReasonDialog({
     <AnswerDialog
       {...dialog}
       title={t(`staff.reason.${purpose}.title`)}
-      footer={
+      failure={form.failure}
+      button={
         <Button
-          grow
           needsConnection
           variant="danger"
           label={t(`staff.reason.${purpose}.confirm`)}
@@ -63,7 +72,6 @@ export function ReasonDialog({
         />
       }
     >
-      <FormFailure failure={form.failure} />
       <ChoiceField<ReasonChoice>
         label={
           action === 'cancel'

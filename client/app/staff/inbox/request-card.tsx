@@ -1,8 +1,14 @@
-import { HOUR, type StaffBooking } from '@venue-booking/core';
+import {
+  daysBetween,
+  HOUR,
+  localDateAt,
+  type StaffBooking,
+} from '@venue-booking/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
+import { Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { StatusBadge, Tag } from '@/components/tag';
 import { useLanguage } from '@/hooks/use-language';
@@ -39,7 +45,10 @@ export function RequestCard({ booking, gone }: RequestCardProps): ReactElement {
           ended ? (
             <StatusBadge status={ended.status} />
           ) : (
-            <TimeLeft booking={booking} />
+            <Row wrap gap="xs">
+              <NearDay booking={booking} />
+              <TimeLeft booking={booking} />
+            </Row>
           )
         }
       />
@@ -59,6 +68,19 @@ export function RequestCard({ booking, gone }: RequestCardProps): ReactElement {
         <AnswerButtons booking={booking} answering={answering} />
       )}
     </Card>
+  );
+}
+
+function NearDay({ booking }: { booking: StaffBooking }): ReactElement | null {
+  const { dates } = useLanguage();
+  const { timeZone } = booking.venue;
+  const today = localDateAt(useNow(), timeZone);
+  const date = localDateAt(
+    Date.parse(booking.proposedStart ?? booking.start),
+    timeZone,
+  );
+  return daysBetween(today, date) > 1 ? null : (
+    <Tag tone="neutral" label={dates.relativeDay(date, today)} />
   );
 }
 
