@@ -81,7 +81,9 @@ for (const locale of LOCALES) {
     );
 
     await openTab(/Agenda|الجدول/);
-    await expect(page.getByText(/After midnight|بعد منتصف الليل/)).toBeVisible();
+    await expect(
+      page.getByText(/After midnight|بعد منتصف الليل/),
+    ).toBeVisible();
     await inspect(page, 'staff-agenda');
     await inspectDialog('Noura Hassan', 'staff-booking');
     await inspectDialog(/Break|استراحة/, 'staff-block');

@@ -4,16 +4,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import type { ToastKind } from '@/services/toast';
-import { colors, radius, shadows, sizes, space, tones } from '@/theme';
+import { colors, radius, shadows, sizes, space } from '@/theme';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const ICONS: Record<ToastKind, { name: IconName; color: string }> = {
-  success: { name: 'check-circle', color: tones.green.color },
-  error: { name: 'alert-circle', color: colors.danger },
-  info: { name: 'bell', color: tones.blue.color },
+const ICONS: Record<ToastKind, IconName> = {
+  success: 'check-circle',
+  error: 'alert-circle',
+  info: 'bell',
 };
 
 function renderToast({
@@ -28,10 +28,16 @@ function renderToast({
     <View role="status" aria-live="polite" style={styles.frame}>
       {isVisible && (
         <Touchable style={styles.toast} onPress={onPress}>
-          <Icon {...ICONS[type as ToastKind]} />
+          <Icon name={ICONS[type as ToastKind]} color={colors.onAccent} />
           <View style={styles.words}>
-            <Text variant="label">{text1}</Text>
-            {Boolean(text2) && <Text variant="caption">{text2}</Text>}
+            <Text variant="label" color={colors.onAccent}>
+              {text1}
+            </Text>
+            {Boolean(text2) && (
+              <Text variant="caption" color={colors.border}>
+                {text2}
+              </Text>
+            )}
           </View>
         </Touchable>
       )}
@@ -60,7 +66,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.default,
-    backgroundColor: colors.page,
+    backgroundColor: colors.heading,
     boxShadow: shadows.floating,
   },
   words: { flex: 1 },
