@@ -1,5 +1,17 @@
+import type { User } from '@venue-booking/core';
+
+interface Device {
+  locale: string | null;
+  user?: User | null;
+  arabicDigits?: boolean;
+}
+
 /** What the app finds in storage on a device that is past its first launch. */
-export function rememberedState({ locale, user = null, arabicDigits = false }) {
+export function rememberedState({
+  locale,
+  user = null,
+  arabicDigits = false,
+}: Device) {
   const slices = {
     settings: { locale, arabicDigits },
     place: { source: 'city', position: null, cityId: 'riyadh' },
@@ -13,5 +25,30 @@ export function rememberedState({ locale, user = null, arabicDigits = false }) {
   return {
     key: 'persist:venue-booking',
     value: JSON.stringify(Object.fromEntries(serialized)),
+  };
+}
+
+interface Visitor extends Omit<Device, 'user'> {
+  locale: string;
+  as?: { user: User; token: string };
+}
+
+/** The options of a phone-sized browser in Riyadh that holds that state, and a session if given one. */
+export function phoneBrowser(
+  origin: string,
+  { as: person, ...device }: Visitor,
+) {
+  const { key, value } = rememberedState({ ...device, user: person?.user });
+  const localStorage = [
+    { name: key, value },
+    ...(person ? [{ name: 'session-token', value: person.token }] : []),
+  ];
+  return {
+    baseURL: origin,
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'Asia/Riyadh',
+    serviceWorkers: 'block' as const,
+    locale: device.locale,
+    storageState: { cookies: [], origins: [{ origin, localStorage }] },
   };
 }

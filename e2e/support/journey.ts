@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
-import { rememberedState } from './device-state';
+import { phoneBrowser } from './device-state';
 import { standInAt, startStandIn } from './stand-in';
 
 export { expect };
@@ -45,24 +45,9 @@ export const test = base.extend({
           ...device
         } = {},
       ) => {
-        const { key, value } = rememberedState({
-          locale,
-          arabicDigits,
-          user: person?.user,
-        });
-        const localStorage = [
-          { name: key, value },
-          ...(person ? [{ name: 'session-token', value: person.token }] : []),
-        ];
         const context = await browser.newContext({
-          baseURL: standIn.url,
-          viewport: { width: 390, height: 844 },
-          timezoneId: 'Asia/Riyadh',
-          serviceWorkers: 'block',
-          locale,
-          storageState: firstLaunch
-            ? undefined
-            : { cookies: [], origins: [{ origin: standIn.url, localStorage }] },
+          ...phoneBrowser(standIn.url, { as: person, locale, arabicDigits }),
+          ...(firstLaunch && { storageState: undefined }),
           ...device,
         });
         contexts.push(context);

@@ -1,13 +1,15 @@
 import { spawn } from 'node:child_process';
 
+import type { Venue } from '@venue-booking/core';
+
 /** Where the tests hold the server's clock: a Wednesday, 09:00 in Riyadh, 28 Rajab 1448. */
 export const NOW = '2027-01-06T06:00:00.000Z';
 
 /** A time on Riyadh's clocks, as in `riyadh('2027-01-07 18:30')`. */
-export const riyadh = (dateAndTime) =>
+export const riyadh = (dateAndTime: string) =>
   new Date(`${dateAndTime.replace(' ', 'T')}:00+03:00`).toISOString();
 
-export const everyDay = (open, close) =>
+export const everyDay = (open: string, close: string) =>
   [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, open, close }));
 
 export const HAIRCUT = {
@@ -53,10 +55,15 @@ export async function startStandIn(root = process.cwd()) {
 }
 
 /** Sets the scene through the stand-in's controls and the real API. */
-export function standInAt(url) {
+export function standInAt(url: string) {
   let people = 0;
 
-  async function call(method, path, body?, token?) {
+  async function call(
+    method: string,
+    path: string,
+    body?: object,
+    token?: string,
+  ) {
     const response = await fetch(url + path, {
       method,
       headers: {
@@ -74,19 +81,21 @@ export function standInAt(url) {
   }
 
   /** The API as one person calls it. A refusal throws, with the answer in its message. */
-  const apiFor = (token?) => ({
-    get: (path) => call('GET', `/api${path}`, undefined, token),
-    post: (path, body?) => call('POST', `/api${path}`, body, token),
-    patch: (path, body) => call('PATCH', `/api${path}`, body, token),
-    delete: (path) => call('DELETE', `/api${path}`, undefined, token),
+  const apiFor = (token?: string) => ({
+    get: (path: string) => call('GET', `/api${path}`, undefined, token),
+    post: (path: string, body?: object) =>
+      call('POST', `/api${path}`, body, token),
+    patch: (path: string, body: object) =>
+      call('PATCH', `/api${path}`, body, token),
+    delete: (path: string) => call('DELETE', `/api${path}`, undefined, token),
   });
 
   const guest = apiFor();
-  const setClock = (now) => call('PUT', '/stand-in/clock', { now });
-  const textsTo = async (phone) =>
+  const setClock = (now: string) => call('PUT', '/stand-in/clock', { now });
+  const textsTo = async (phone: string) =>
     (await call('GET', `/stand-in/messages?phone=${encodeURIComponent(phone)}`))
       .items;
-  const codeFor = async (phone) => (await textsTo(phone))[0]?.code;
+  const codeFor = async (phone: string) => (await textsTo(phone))[0]?.code;
 
   async function signIn({
     name = 'Noura Hassan',
@@ -104,10 +113,10 @@ export function standInAt(url) {
       phone,
       user: name ? await api.patch('/me', { displayName: name }) : user,
       /** Sends a request for the venue's first service at a time on Riyadh's clocks. */
-      book: (venue, time, extra = {}) =>
+      book: (venue: Venue, time: string, extra = {}) =>
         api.post('/bookings', {
           venueId: venue.id,
-          serviceId: venue.services[0].id,
+          serviceId: venue.services[0]?.id,
           start: riyadh(time),
           ...extra,
         }),
@@ -125,7 +134,7 @@ export function standInAt(url) {
     reset: ({ sample = false } = {}) =>
       call('POST', '/stand-in/reset', { sample, now: NOW }),
 
-    fault: (method, path, fault, times = 1) =>
+    fault: (method: string, path: string, fault: string, times = 1) =>
       call('POST', '/stand-in/faults', { method, path, fault, times }),
 
     /** Palm Salon, open 09:00 to 21:00 with one hourly chair, unless told otherwise. */
