@@ -1,5 +1,6 @@
-import type { ReactElement, Ref } from 'react';
+import type { KeyboardEvent, ReactElement, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -16,6 +17,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** react-native-web lets the space bar press buttons only, where a keyboard user expects switches and choices too. */
+function pressWithSpace(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== ' ' || event.repeat) return;
+  event.preventDefault();
+  event.currentTarget.click();
+}
+
 /** Anything that can be tapped: it has a role, fits a thumb, and shows the press. */
 export function Touchable({
   style,
@@ -29,6 +37,8 @@ export function Touchable({
       role={role}
       // Voice control matches the label against what is written on the control.
       aria-label={label && digits(label)}
+      {...(role !== 'button' &&
+        Platform.select({ web: { onKeyDown: pressWithSpace } }))}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -5,6 +5,7 @@ import {
   firstServicesForm,
   formatPosition,
   hoursForm,
+  lacksRamadanHours,
   parsePosition,
   parseShiftTimes,
   serviceForm,
@@ -12,6 +13,7 @@ import {
   typedServiceOf,
   typedSpecialHoursOf,
   typedWeekOf,
+  withSpecialHours,
 } from '../src/forms';
 import { CURRENCIES, LIMITS, toArabicIndicDigits } from '../src/index';
 import { parseInput } from '../src/schemas';
@@ -170,6 +172,36 @@ describe('a typed week', () => {
     expect(
       parseInput(specialHoursForm, typedSpecialHoursOf(eid, hours)).value,
     ).toEqual(eid);
+  });
+});
+
+describe('special hours', () => {
+  const closed = (calendar, from, to) => ({ calendar, from, to, hours: [] });
+  const ramadan = closed('hijri', '09-01', '09-30');
+  const oneDay = closed('gregorian', '2027-02-22', '2027-02-22');
+  const eid = closed('hijri', '09-29', '10-03');
+
+  test.each([
+    ['2026-11-09', [], false],
+    ['2026-11-10', [], true],
+    ['2027-03-08', [], true],
+    ['2027-03-09', [], false],
+    ['2027-01-06', [oneDay, eid], true],
+    ['2027-01-06', [ramadan], false],
+    ['2027-01-06', [closed('gregorian', '2027-02-08', '2027-03-05')], false],
+  ])(
+    'on %s with %j, Ramadan 1448 is asked about: %s',
+    (today, specialHours, asked) => {
+      const schedule = { timeZone: 'Asia/Riyadh', hours: [], specialHours };
+      expect(lacksRamadanHours(schedule, today)).toBe(asked);
+    },
+  );
+
+  test('a short range wins over a long one, whichever was entered first', () => {
+    const today = '2027-01-06';
+    expect(withSpecialHours([eid], ramadan, today)).toEqual([ramadan, eid]);
+    expect(withSpecialHours([ramadan], eid, today)).toEqual([ramadan, eid]);
+    expect(withSpecialHours([eid], oneDay, today)).toEqual([eid, oneDay]);
   });
 });
 

@@ -1,12 +1,12 @@
-import type {
-  OwnedVenue,
-  Service,
-  StaffBooking,
-  StaffBookingPage,
-  Team,
-  Venue,
+import {
+  LIMITS,
+  type OwnedVenue,
+  type Service,
+  type StaffBooking,
+  type StaffBookingPage,
+  type Team,
+  type Venue,
 } from '@venue-booking/core';
-import { LIMITS } from '@venue-booking/core';
 import type {
   newService,
   NewVenue,

@@ -2,7 +2,7 @@ import { LIMITS } from '@venue-booking/core';
 import type { TypedDay, TypedShift } from '@venue-booking/core/forms';
 import type { ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Row, Stack } from '@/components/layout';
@@ -40,7 +40,7 @@ export function DayShifts({
     onChange({ ...value, shifts: changed });
 
   return (
-    <Row wrap align="flex-start" style={styles.shifts}>
+    <Row wrap align="flex-start">
       <Stack gap="sm" style={styles.times}>
         {shifts.map((shift, index) => (
           <ShiftRow
@@ -100,7 +100,9 @@ export function DayEditor(props: ShiftsProps): ReactElement {
         <Text variant="label">{day}</Text>
       </Touchable>
       {value.isOpen ? (
-        <DayShifts {...props} />
+        <View style={styles.times}>
+          <DayShifts {...props} />
+        </View>
       ) : (
         <Row style={styles.closed}>
           <Text color={colors.muted}>{t('hours.closed')}</Text>
@@ -119,7 +121,7 @@ const styles = StyleSheet.create({
     width: textLength(148),
     minHeight: sizes.field,
   },
-  shifts: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(248) },
+
   times: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(248) },
   action: { paddingHorizontal: space.sm },
   closed: { minHeight: sizes.field },

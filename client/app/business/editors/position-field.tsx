@@ -35,7 +35,10 @@ export function PositionField({ city }: { city?: City }): ReactElement {
 
   function handlePlace(place: Position): void {
     setSearch(undefined);
-    setValue('position', formatPosition(place), { shouldValidate: true });
+    setValue('position', formatPosition(place), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
   }
 
   async function handleLocate(): Promise<void> {

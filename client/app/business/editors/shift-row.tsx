@@ -10,7 +10,7 @@ import { Text } from '@/components/text';
 import { TextBox } from '@/components/text-box';
 import { useLanguage } from '@/hooks/use-language';
 import { textLength } from '@/services/device/fonts';
-import { tones } from '@/theme';
+import { space, tones } from '@/theme';
 
 import { useWords } from '../use-words';
 
@@ -30,7 +30,7 @@ export function ShiftRow({
   onChange,
   onRemove,
 }: ShiftRowProps): ReactElement {
-  const { t, fieldError } = useLanguage();
+  const { t, digits, fieldError } = useLanguage();
   const w = useWords();
   const read = parseShiftTimes(value);
   const error = fieldError(
@@ -40,15 +40,17 @@ export function ShiftRow({
   function note(): string | undefined {
     if ('problem' in read.open || 'problem' in read.close) return undefined;
     if (read.open.time === read.close.time) return t('hours.allDay');
+    if (read.close.time === '00:00') return w('hours.midnight');
     return read.close.time < read.open.time ? w('hours.nextDay') : undefined;
   }
 
   function box(end: keyof TypedShift, label: string): ReactElement {
     const reading = read[end];
+    const understood = 'time' in reading ? reading.time : undefined;
     return (
       <TextBox
         aria-label={label}
-        value={value[end]}
+        value={value[end] === understood ? digits(understood) : value[end]}
         invalid={Boolean(errors?.[end])}
         figures
         selectTextOnFocus
@@ -56,14 +58,12 @@ export function ShiftRow({
         style={styles.time}
         onChangeText={(typed) => onChange({ ...value, [end]: typed })}
         // Shows how the time was understood.
-        onBlur={() =>
-          'time' in reading && onChange({ ...value, [end]: reading.time })
-        }
+        onBlur={() => understood && onChange({ ...value, [end]: understood })}
       />
     );
   }
 
-  const remark = error ?? note();
+  const remark = !error && note();
   return (
     <Stack gap="xs">
       <Row wrap gap="xs">
@@ -77,14 +77,15 @@ export function ShiftRow({
             onPress={onRemove}
           />
         )}
+        {remark && (
+          <Text variant="caption" style={styles.remark}>
+            {remark}
+          </Text>
+        )}
       </Row>
-      {remark && (
-        <Text
-          variant={error ? 'body' : 'caption'}
-          role={error ? 'alert' : undefined}
-          color={error && tones.danger.color}
-        >
-          {remark}
+      {error && (
+        <Text role="alert" color={tones.danger.color}>
+          {error}
         </Text>
       )}
     </Stack>
@@ -93,4 +94,5 @@ export function ShiftRow({
 
 const styles = StyleSheet.create({
   time: { flexBasis: 'auto', width: textLength(56), textAlign: 'center' },
+  remark: { paddingHorizontal: space.xs },
 });

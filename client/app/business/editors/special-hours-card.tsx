@@ -1,10 +1,12 @@
 import type { LocalDate, Schedule, SpecialHours } from '@venue-booking/core';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { Row, Stack } from '@/components/layout';
 import { SpecialHoursDates, WeekHours } from '@/components/opening-hours';
+import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { useLanguage } from '@/hooks/use-language';
 
@@ -26,7 +28,7 @@ export function SpecialHoursCard({
   onEdit,
   onRemove,
 }: SpecialHoursCardProps): ReactElement {
-  const { dates } = useLanguage();
+  const { t, dates } = useLanguage();
   const w = useWords();
 
   function dayName(day: string): string {
@@ -58,8 +60,18 @@ export function SpecialHoursCard({
         />
       </Row>
       <SpecialHoursDates special={special} today={today} />
-      <WeekHours shifts={special.hours} />
+      {special.hours.length === 0 ? (
+        <Tag tone="danger" label={t('hours.closed')} />
+      ) : (
+        <View style={styles.hours}>
+          <WeekHours shifts={special.hours} />
+        </View>
+      )}
       <AffectedBookings schedule={schedule} range={special} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  hours: { maxWidth: 320 },
+});

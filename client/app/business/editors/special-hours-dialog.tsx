@@ -19,15 +19,12 @@ import { parseInput } from '@venue-booking/core/schemas';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Button } from '@/components/button';
 import { ChoiceField } from '@/components/choice-field';
-import { Dialog } from '@/components/dialog';
 import { Field } from '@/components/field';
 import { SpecialHoursDates } from '@/components/opening-hours';
-import { useLanguage } from '@/hooks/use-language';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 
-import { FormBody } from '../parts/form-body';
+import { FormDialog } from '../parts/form-dialog';
 import { useWords } from '../use-words';
 import { AffectedBookings } from './affected-bookings';
 import { DateField, HijriDayField } from './range-fields';
@@ -56,7 +53,6 @@ export function SpecialHoursDialog({
   onSave,
   onClose,
 }: SpecialHoursDialogProps): ReactElement {
-  const { t } = useLanguage();
   const w = useWords();
   const form = useSchemaForm(
     specialHoursForm,
@@ -69,6 +65,9 @@ export function SpecialHoursDialog({
   const listWith = (saved: SpecialHours): SpecialHours[] =>
     withSpecialHours(others, saved, today);
 
+  const change = (fields: Partial<TypedSpecialHours>): void =>
+    form.reset({ ...typed, ...fields }, { keepDefaultValues: true });
+
   /** The same days, named in the other calendar. */
   function handleCalendar(calendar: SpecialHours['calendar']): void {
     if (calendar === typed.calendar) return;
@@ -76,7 +75,7 @@ export function SpecialHoursDialog({
     const [from, to] = ENDS.map((end) =>
       calendar === 'hijri' ? hijriMonthAndDay(run[end]) : run[end],
     );
-    form.reset({ ...typed, calendar, from, to });
+    change({ calendar, from, to });
   }
 
   function handlePattern(pattern: TypedSpecialHours['pattern']): void {
@@ -84,66 +83,55 @@ export function SpecialHoursDialog({
       typed.week.find(({ isOpen }) => isOpen) ?? typed.week[0] ?? {};
     const week =
       pattern === 'daily' ? onEveryDay({ isOpen: true, shifts }) : typed.week;
-    form.reset({ ...typed, pattern, week });
+    change({ pattern, week });
   }
 
   return (
-    <Dialog
+    <FormDialog
       title={w('special.title')}
+      form={form}
+      save={(saved) => onSave(listWith(saved))}
       onClose={onClose}
-      footer={
-        <Button
-          grow
-          label={t('common.save')}
-          busy={form.formState.isSubmitting}
-          needsConnection
-          onPress={form.submit((saved) =>
-            onSave(listWith(saved)).then(onClose),
-          )}
-        />
-      }
     >
-      <FormBody form={form}>
-        <ChoiceField
-          label={w('special.calendar')}
-          choices={CALENDARS.map((value) => ({
-            value,
-            label: w(`special.${value}`),
-          }))}
-          value={typed.calendar}
-          onChange={handleCalendar}
+      <ChoiceField
+        label={w('special.calendar')}
+        choices={CALENDARS.map((value) => ({
+          value,
+          label: w(`special.${value}`),
+        }))}
+        value={typed.calendar}
+        onChange={handleCalendar}
+      />
+      {ENDS.map((end) =>
+        typed.calendar === 'hijri' ? (
+          <HijriDayField key={end} end={end} />
+        ) : (
+          <DateField key={end} end={end} today={today} />
+        ),
+      )}
+      {typed.calendar === 'hijri' && (
+        <Field label={w('special.next')}>
+          <SpecialHoursDates special={typed} today={today} />
+        </Field>
+      )}
+      <ChoiceField
+        label={w('special.pattern')}
+        choices={HOURS_PATTERNS.map((value) => ({
+          value,
+          label: w(`special.patterns.${value}`),
+        }))}
+        value={typed.pattern}
+        onChange={handlePattern}
+      />
+      {typed.pattern !== 'closed' && (
+        <WeekEditor daily={typed.pattern === 'daily'} />
+      )}
+      {parsed.valid && (
+        <AffectedBookings
+          schedule={{ ...schedule, specialHours: listWith(parsed.value) }}
+          range={parsed.value}
         />
-        {ENDS.map((end) =>
-          typed.calendar === 'hijri' ? (
-            <HijriDayField key={end} end={end} />
-          ) : (
-            <DateField key={end} end={end} today={today} />
-          ),
-        )}
-        {typed.calendar === 'hijri' && (
-          <Field label={w('special.next')}>
-            <SpecialHoursDates special={typed} today={today} />
-          </Field>
-        )}
-        <ChoiceField
-          label={w('special.pattern')}
-          choices={HOURS_PATTERNS.map((value) => ({
-            value,
-            label: w(`special.patterns.${value}`),
-          }))}
-          value={typed.pattern}
-          onChange={handlePattern}
-        />
-        {typed.pattern !== 'closed' && (
-          <WeekEditor daily={typed.pattern === 'daily'} />
-        )}
-        {parsed.valid && (
-          <AffectedBookings
-            schedule={{ ...schedule, specialHours: listWith(parsed.value) }}
-            range={parsed.value}
-          />
-        )}
-      </FormBody>
-    </Dialog>
+      )}
+    </FormDialog>
   );
 }

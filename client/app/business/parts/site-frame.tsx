@@ -1,3 +1,4 @@
+import { isolate } from '@venue-booking/core';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { Button } from '@/components/button';
@@ -9,7 +10,6 @@ import { useUser } from '@/hooks/use-session';
 import { useAppStore } from '@/hooks/use-store';
 import { useSignOutMutation } from '@/services/api/accounts';
 import { changeLanguage } from '@/services/language/change-language';
-import { isolate } from '@venue-booking/core';
 
 import { useWords } from '../use-words';
 

@@ -27,8 +27,9 @@ export function Menu({ current }: { current?: string }): ReactElement {
 
   return (
     <ScrollView
+      key={String(desktop)}
       role="tablist"
-      aria-label={w('pages.menu')}
+      aria-label={w('pages.title')}
       horizontal={!desktop}
       showsHorizontalScrollIndicator={false}
       style={[styles.menu, desktop ? styles.column : styles.strip]}

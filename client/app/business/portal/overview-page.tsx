@@ -46,7 +46,7 @@ function PauseButton({ paused }: { paused: boolean }): ReactElement {
 }
 
 export function OverviewPage({ venue }: PageProps): ReactElement {
-  const { t, address } = useLanguage();
+  const { locale, address } = useLanguage();
   const w = useWords();
   const navigation = useNavigation();
   const save = useSaveVenue();
@@ -60,8 +60,8 @@ export function OverviewPage({ venue }: PageProps): ReactElement {
           <VenuePhoto venue={venue} />
           <Stack fill gap="xs">
             <Tag tone={STATUS_TONES[status]} label={w(`overview.${status}`)} />
-            <Text variant="cardTitle">
-              {t(`terms.category.${venue.category}`)}
+            <Text variant="section" userText>
+              {venue.name[locale]}
             </Text>
             <Text color={colors.muted} userText>
               {address(venue)}

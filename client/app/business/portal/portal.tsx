@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Stack } from '@/components/layout';
 import { QueryFallback } from '@/components/query-fallback';
 import { Text } from '@/components/text';
-import { useLanguage } from '@/hooks/use-language';
 import { useOwnedVenueQuery } from '@/services/api/business';
 import type { BusinessPages } from '@/services/navigation';
 import { colors, sizes, space } from '@/theme';
@@ -20,7 +19,6 @@ import { PAGES } from './pages';
 const Tab = createBottomTabNavigator<BusinessPages>();
 
 export function Portal(): ReactElement {
-  const { locale } = useLanguage();
   const w = useWords();
   const desktop = useDesktop();
   const query = useOwnedVenueQuery();
@@ -28,13 +26,13 @@ export function Portal(): ReactElement {
 
   if (!venue)
     return (
-      <SiteFrame title={w('name')}>
+      <SiteFrame title={w('pages.title')}>
         <QueryFallback query={query} />
       </SiteFrame>
     );
 
   return (
-    <SiteFrame grey scroll={false} title={venue.name[locale]}>
+    <SiteFrame grey scroll={false} title={w('pages.title')}>
       <Tab.Navigator
         backBehavior="fullHistory"
         tabBar={() => null}

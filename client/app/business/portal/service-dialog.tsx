@@ -3,18 +3,14 @@ import { serviceForm, typedServiceOf } from '@venue-booking/core/forms';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Button } from '@/components/button';
-import { Dialog } from '@/components/dialog';
 import { Text } from '@/components/text';
-import { useLanguage } from '@/hooks/use-language';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useSaveServiceMutation } from '@/services/api/business';
-import { showToast } from '@/services/toast';
 
 import { CurrencyField } from '../editors/region-fields';
 import { ServiceFields } from '../editors/service-fields';
 import { BLANK_SERVICE } from '../editors/suggestions';
-import { FormBody } from '../parts/form-body';
+import { FormDialog } from '../parts/form-dialog';
 import { useWords } from '../use-words';
 import type { PageProps } from './venue-form';
 
@@ -29,7 +25,6 @@ export function ServiceDialog({
   service,
   onClose,
 }: ServiceDialogProps): ReactElement {
-  const { t } = useLanguage();
   const w = useWords();
   const [saveService] = useSaveServiceMutation();
   const form = useSchemaForm(
@@ -44,31 +39,16 @@ export function ServiceDialog({
   );
   const currency = useWatch({ control: form.control, name: 'currency' });
 
-  const handleSave = form.submit(async (values) => {
-    await saveService({ ...values, id: service?.id }).unwrap();
-    onClose();
-    showToast('success', w('saved'));
-  });
-
   return (
-    <Dialog
+    <FormDialog
       title={w(service ? 'services.edit' : 'services.add')}
+      form={form}
+      save={(values) => saveService({ ...values, id: service?.id }).unwrap()}
       onClose={onClose}
-      footer={
-        <Button
-          grow
-          label={t('common.save')}
-          busy={form.formState.isSubmitting}
-          needsConnection
-          onPress={handleSave}
-        />
-      }
     >
-      <FormBody form={form}>
-        <ServiceFields currency={currency} />
-        <CurrencyField />
-        {service && <Text variant="caption">{w('services.editNote')}</Text>}
-      </FormBody>
-    </Dialog>
+      <ServiceFields currency={currency} />
+      <CurrencyField />
+      {service && <Text variant="caption">{w('services.editNote')}</Text>}
+    </FormDialog>
   );
 }

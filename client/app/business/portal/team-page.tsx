@@ -40,7 +40,7 @@ function PersonCard({
     <Card variant="grey">
       <Row>
         <Stack fill gap="xs">
-          <Text variant="cardTitle">{nameOf(person)}</Text>
+          <Text variant="label">{nameOf(person)}</Text>
           {Boolean(person.name) && (
             <Text color={colors.muted}>{leftToRight(person.phone)}</Text>
           )}

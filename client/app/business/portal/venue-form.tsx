@@ -1,15 +1,19 @@
 import type { OwnedVenue } from '@venue-booking/core';
-import type { ReactElement, ReactNode } from 'react';
+import type { CSSProperties, ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Row } from '@/components/layout';
+import { LeaveGuard } from '@/components/leave-guard';
+import { Text } from '@/components/text';
 import type { SchemaForm } from '@/hooks/use-schema-form';
 import {
   useChangeVenueMutation,
   type VenueChange,
 } from '@/services/api/business';
 import { showToast } from '@/services/toast';
+import { colors, radius, shadows, space } from '@/theme';
 
 import { FormBody } from '../parts/form-body';
 import { useWords } from '../use-words';
@@ -40,17 +44,41 @@ export function VenueForm<Input extends FieldValues>({
 }: VenueFormProps<Input>): ReactElement {
   const w = useWords();
   const save = useSaveVenue();
+  const { isDirty, isSubmitting } = form.formState;
+
+  const handleSave = form.submit(async (change) => {
+    const typed = structuredClone(form.getValues());
+    await save(change);
+    // Whatever was typed while it was saving still counts as unsaved.
+    form.reset(typed, { keepValues: true });
+  });
+
   return (
     <>
       <FormBody form={form}>{children}</FormBody>
-      <Row justify="flex-end">
-        <Button
-          label={w('saveChanges')}
-          busy={form.formState.isSubmitting}
-          needsConnection
-          onPress={form.submit(save)}
-        />
-      </Row>
+      <div style={isDirty ? PINNED : undefined}>
+        <Row wrap gap="md" justify="flex-end" style={isDirty && styles.unsaved}>
+          {isDirty && <Text variant="label">{w('unsaved')}</Text>}
+          <Button
+            label={w('saveChanges')}
+            busy={isSubmitting}
+            needsConnection
+            onPress={handleSave}
+          />
+        </Row>
+      </div>
+      <LeaveGuard title={w('leave')} unsent={isDirty} />
     </>
   );
 }
+
+const PINNED: CSSProperties = { position: 'sticky', bottom: space.md };
+
+const styles = StyleSheet.create({
+  unsaved: {
+    padding: space.md,
+    borderRadius: radius.large,
+    backgroundColor: colors.page,
+    boxShadow: shadows.floating,
+  },
+});

@@ -5,7 +5,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useFailureToast } from '@/hooks/use-failure-toast';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useRegisterVenueMutation } from '@/services/api/business';
-import { failureOf } from '@/services/api/failure';
+import { failureOf, isInconclusive } from '@/services/api/failure';
 import { type ChosenPhoto, draftPhotos } from '@/services/store/draft-photos';
 import { draftChanged } from '@/services/store/venue-draft';
 import { showToast } from '@/services/toast';
@@ -53,9 +53,12 @@ export function PreviewStep({
   async function handlePublish(): Promise<void> {
     dispatch(draftChanged({ sent: true }));
     const { error } = await register(venue);
-    const phoneRefusal = failureOf(error).fields?.phone;
-    if (phoneRefusal) onPhoneRefused(phoneRefusal);
-    else if (error) toastFailure(error);
+    if (!error) return;
+
+    const failure = failureOf(error);
+    dispatch(draftChanged({ sent: isInconclusive(failure) }));
+    if (failure.fields?.phone) onPhoneRefused(failure.fields.phone);
+    else toastFailure(failure);
   }
 
   return (

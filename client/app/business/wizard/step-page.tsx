@@ -24,6 +24,9 @@ interface StepPageProps extends StepProps {
   children: ReactNode;
 }
 
+/** Each step starts a keyboard and a screen reader at its heading. */
+const takeFocus = (heading: View | null): void => heading?.focus();
+
 export function StepPage({
   step,
   busy,
@@ -73,12 +76,13 @@ export function StepPage({
             ))}
           </Row>
         </Stack>
-        <Stack gap="xs">
+        <View ref={takeFocus} tabIndex={-1} style={styles.heading}>
+          {' '}
           <Text variant="title" role="heading" aria-level={2}>
             {w(`wizard.${step}.title`)}
           </Text>
           <Text variant="lead">{w(`wizard.${step}.lead`)}</Text>
-        </Stack>
+        </View>
         {children}
       </Stack>
     </SiteFrame>
@@ -87,6 +91,7 @@ export function StepPage({
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: 780, alignSelf: 'center' },
+  heading: { gap: space.xs, outlineStyle: 'solid', outlineWidth: 0 },
   next: { minWidth: 200 },
   dot: {
     width: space.md,
