@@ -39,7 +39,7 @@ test('an owner edits the details and services, and a booking keeps its terms', a
   await page.keyboard.press('Escape');
   await button(page, 'Keep writing').click();
   await button(page, 'Save').click();
-  await expect(page.getByText('SAR 55.00')).toBeVisible();
+  await expect(page.getByText('SAR 55.00', { exact: true })).toBeVisible();
 
   await button(page, 'Add a service').click();
   await field(page, 'Name in Arabic').fill('حلاقة ذقن');
@@ -48,7 +48,7 @@ test('an owner edits the details and services, and a booking keeps its terms', a
   await button(page, 'Save').click();
   await button(page, /^Retire .Haircut/).click();
   await button(page, 'Retire').click();
-  await expect(page.getByText('SAR 55.00')).toBeHidden();
+  await expect(page.getByText('SAR 55.00', { exact: true })).toBeHidden();
 
   await field(page, /How many customers/).fill('3');
   await button(page, 'Save changes').click();
