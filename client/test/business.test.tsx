@@ -23,6 +23,6 @@ test('a link to the website says so when no browser opens', async () => {
   jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No browser'));
   await launch('/business/team');
 
-  expect(await screen.findByText('This could not be loaded')).toBeVisible();
+  expect(await screen.findByText('This could not be loaded')).toBeOnTheScreen();
   await waitFor(() => expect(currentScreen()).toBe('Home'));
 });

@@ -172,7 +172,6 @@ export const website: InArabic<typeof english> = {
       'لكل خدمة حدّ أقل خاص بها. عدّل الخدمة ليحجزها عملاء أكثر في وقت واحد.',
   },
   services: {
-    title: 'الخدمات',
     numbered: 'الخدمة %{number}',
     price: 'السعر (%{currency})',
     priceInvalid: 'اكتب السعر بالأرقام، مثل 50 أو 49.5.',

@@ -166,7 +166,6 @@ export const website = {
       'Each service has a lower limit of its own. Edit a service to let more customers book it at once.',
   },
   services: {
-    title: 'Services',
     numbered: 'Service %{number}',
     price: 'Price (%{currency})',
     priceInvalid: 'Type the price in figures, such as 50 or 49.5.',

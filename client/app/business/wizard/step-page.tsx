@@ -11,7 +11,7 @@ import { SiteFrame } from '../parts/site-frame';
 import { useDesktop } from '../parts/use-desktop';
 import { useWords } from '../use-words';
 
-export const STEPS = ['details', 'hours', 'services', 'preview'] as const;
+const STEPS = ['details', 'hours', 'services', 'preview'] as const;
 
 export interface StepProps {
   onBack(): void;
