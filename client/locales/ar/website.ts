@@ -174,7 +174,7 @@ export const website: InArabic<typeof english> = {
   services: {
     numbered: 'الخدمة %{number}',
     price: 'السعر (%{currency})',
-    priceInvalid: 'اكتب السعر بالأرقام، مثل 50 أو 49.5.',
+    priceInvalid: 'اكتب السعر بالأرقام، مثل 49.5، أو 0 إن كانت الخدمة مجانية.',
     duration: 'المدة بالدقائق',
     durationRange: 'أدخل من %{least} إلى %{most} دقيقة.',
     capacity: 'العملاء في وقت واحد',

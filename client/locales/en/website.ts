@@ -168,7 +168,8 @@ export const website = {
   services: {
     numbered: 'Service %{number}',
     price: 'Price (%{currency})',
-    priceInvalid: 'Type the price in figures, such as 50 or 49.5.',
+    priceInvalid:
+      'Type the price in figures, such as 49.5, or 0 if it is free.',
     duration: 'Length in minutes',
     durationRange: 'Enter from %{least} to %{most} minutes.',
     capacity: 'Customers at once',

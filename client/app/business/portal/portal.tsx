@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Stack } from '@/components/layout';
 import { QueryFallback } from '@/components/query-fallback';
@@ -54,7 +54,10 @@ export function Portal(): ReactElement {
             options={{ title: w(`pages.${name}`) }}
           >
             {() => (
-              <ScrollView contentContainerStyle={styles.page}>
+              <ScrollView
+                style={CLEAR_OF_SAVE_BAR}
+                contentContainerStyle={styles.page}
+              >
                 <Text variant="title" role="heading" aria-level={2}>
                   {w(`pages.${name}`)}
                 </Text>
@@ -67,6 +70,9 @@ export function Portal(): ReactElement {
     </SiteFrame>
   );
 }
+
+/** The browser keeps the field in use above a form's pinned button. */
+const CLEAR_OF_SAVE_BAR = { scrollPaddingBottom: 128 } as ViewStyle;
 
 const styles = StyleSheet.create({
   columns: {
