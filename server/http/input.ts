@@ -7,6 +7,7 @@ import * as v from 'valibot';
 
 import type { Route } from '../routes/route';
 import { invalidInput, Refusal } from '../services/refusal';
+import { reserveUploadRoom } from './upload-room';
 
 const BODY_LIMIT = '128kb';
 const NESTING_LIMIT = 8;
@@ -61,6 +62,7 @@ export async function readFile(
   response: Response,
   { field, maxBytes }: NonNullable<Route['upload']>,
 ): Promise<Buffer> {
+  reserveUploadRoom(request, response);
   const limits = { fileSize: maxBytes, files: 1, fields: 8, fieldSize: 1024 };
   const readForm = promisify(multer({ limits }).single(field));
   await readForm(request, response).catch((error: { code?: string }) => {

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { crc32 } from 'node:zlib';
 
 import { LIMITS } from '@venue-booking/core';
@@ -182,6 +184,35 @@ describe('photos as they come from phones', () => {
     expect((await upload(owner, await make()).expect(400)).body.fields).toEqual(
       { photo: code },
     );
+  });
+
+  test('a session has ten uploads under way at most, and one that is abandoned frees its place', async () => {
+    const api = await startApi('sqlite');
+    const [{ owner }, other] = [await api.venue(), await api.venue()];
+    const headers = {
+      authorization: `Bearer ${owner.token}`,
+      'content-type': 'multipart/form-data; boundary=x',
+      expect: '100-continue',
+    };
+    const stalled = Array.from({ length: LIMITS.photos }, () =>
+      request(`${api.url}/api/business/photos`, { method: 'POST', headers }).on(
+        'error',
+        () => {},
+      ),
+    );
+    // The server answers "100 Continue" as it takes a request up.
+    await Promise.all(stalled.map((sending) => once(sending, 'continue')));
+    const attempt = async (user) =>
+      outcome(await upload(user, Buffer.from('text')));
+
+    await expect
+      .poll(() => attempt(owner), { timeout: 20_000 })
+      .toBe('429 rate_limited');
+    expect(await attempt(other.owner)).toBe('400 invalid_input');
+    for (const sending of stalled) sending.destroy();
+    await expect
+      .poll(() => attempt(owner), { timeout: 20_000 })
+      .toBe('400 invalid_input');
   });
 
   test('15 MB is taken, and a byte more is not', async () => {

@@ -21,6 +21,8 @@ interface Options {
   /** As they would stand in the environment. */
   settings?: Record<string, string>;
   sendSms?: SmsSender;
+  /** Where SQLite keeps the database, when not in memory. */
+  file?: string;
 }
 
 /** A real server on an empty database, with a held clock. It stops when the test ends. */
@@ -38,16 +40,19 @@ export async function startApi(dialect: DialectName, options: Options = {}) {
 
   const backend = await createBackend({
     settings,
-    database: databaseUrl ? openPostgres(databaseUrl) : openSqlite(':memory:'),
+    database: databaseUrl
+      ? openPostgres(databaseUrl)
+      : openSqlite(options.file ?? ':memory:'),
     clock: () => now,
     sendSms: options.sendSms ?? (async (text) => void texts.push(text)),
     log: createLog('info', { write: (line) => logLines.push(line) }),
   });
   const { runtime } = backend;
   const { url, close } = await listen(backend, settings);
+  let stopped: Promise<void> | undefined;
+  const stop = () => (stopped ??= close().then(backend.close));
   onTestFinished(async ({ task }) => {
-    await close();
-    await backend.close();
+    await stop();
     if (task.result?.state === 'fail')
       for (const line of logLines)
         if (line.includes('"err"')) console.error(line);
@@ -70,6 +75,7 @@ export async function startApi(dialect: DialectName, options: Options = {}) {
 
   return {
     url,
+    stop,
     databaseUrl,
     runtime,
     db: runtime.database.db,

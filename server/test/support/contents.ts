@@ -1,4 +1,10 @@
 import type { Db } from '../../models/tables';
+import { digest } from '../../services/secrets';
+
+const shortened = ([column, value]) => [
+  column,
+  Buffer.isBuffer(value) ? digest(value) : value,
+];
 
 /** Every row of every table, in an order that does not depend on the database. */
 export async function contentsOf(db: Db): Promise<Record<string, string[]>> {
@@ -8,7 +14,9 @@ export async function contentsOf(db: Db): Promise<Record<string, string[]>> {
       .selectFrom(name as 'users')
       .selectAll()
       .execute();
-    contents[name] = rows.map((row) => JSON.stringify(row)).sort();
+    contents[name] = rows
+      .map((row) => JSON.stringify(Object.entries(row).map(shortened)))
+      .sort();
   }
   return contents;
 }

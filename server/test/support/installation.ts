@@ -30,7 +30,11 @@ export async function install(dialect: DialectName = 'sqlite') {
     settings,
     run: (...args: string[]) => runCommand({ folder, settings }, ...args),
     /** A server in the test's own process, with its held clock, on the same database. */
-    api: () => startApi(dialect, { settings, file }),
+    api: () =>
+      startApi(dialect, {
+        settings: { ...settings, RATE_LIMIT_PER_MINUTE: '1000000' },
+        file,
+      }),
     async serve(more = {}) {
       const server = await startServer({
         folder,

@@ -45,7 +45,7 @@ export async function freePort(): Promise<number> {
 export interface Postgres {
   url: string;
   /** Crashes the server and starts it again on the same port. */
-  restart(): Promise<void>;
+  restart(whileDown?: () => Promise<void>): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -98,8 +98,13 @@ export async function startPostgres(
 
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
-    async restart() {
-      await run('pg_ctl', ...start, '-m', 'immediate', 'restart');
+    async restart(whileDown) {
+      await run('pg_ctl', '-m', 'immediate', 'stop');
+      try {
+        await whileDown?.();
+      } finally {
+        await run('pg_ctl', ...start, 'start');
+      }
     },
     async stop() {
       await run('pg_ctl', '-m', 'immediate', 'stop');
