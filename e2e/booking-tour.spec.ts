@@ -90,6 +90,10 @@ for (const locale of LOCALES) {
       'propose',
       { start: riyadh('2027-01-09 18:30') },
     ]);
+    const { items } = await customer.get('/notifications');
+    await customer.post('/notifications/read', {
+      ids: items.map(({ id }) => id),
+    });
 
     const page = await open('/bookings', { as: customer, locale });
     const card = (status) =>

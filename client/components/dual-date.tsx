@@ -19,6 +19,8 @@ type DualDateProps = Subject & {
   variant?: 'regular' | 'caption' | 'stacked';
   /** Given, a `caption` drops the years and starts with "Today", "Tomorrow" or the weekday. */
   today?: LocalDate;
+  /** Drops the years and shortens the names, for a narrow place. */
+  brief?: boolean;
   align?: 'start' | 'center' | 'end';
   color?: string;
 };
@@ -32,6 +34,7 @@ const present = (
 export function DualDate({
   variant = 'regular',
   today,
+  brief,
   align,
   color,
   ...subject
@@ -42,8 +45,10 @@ export function DualDate({
     ? [localDateAt(instantOf(subject.at), subject.timeZone)]
     : [...new Set([subject.date, subject.until ?? subject.date])];
 
-  const gregorian = days.map(dates.gregorian).join(' – ');
-  const hijri = days.map(dates.hijri).join(' – ');
+  const gregorian = days
+    .map(brief ? dates.briefDay : dates.gregorian)
+    .join(' – ');
+  const hijri = days.map(brief ? dates.hijriDay : dates.hijri).join(' – ');
   const time = timed
     ? present(
         [subject.at, subject.end].map((when) =>

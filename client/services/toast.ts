@@ -12,6 +12,11 @@ const SHOWN_FOR = 5 * SECOND;
 
 let latest: { toast: ToastShowParams; until: Instant } | null = null;
 
+export function hideToast(): void {
+  latest = null;
+  Toast.hide();
+}
+
 export function showToast(
   kind: ToastKind,
   message: string,
@@ -23,8 +28,7 @@ export function showToast(
     text2: detail,
     visibilityTime: SHOWN_FOR,
     onPress: () => {
-      latest = null;
-      Toast.hide();
+      hideToast();
       onPress?.();
     },
   };

@@ -18,7 +18,7 @@ test('check 5: staff propose 18:30, and accepting confirms 18:30', async ({
 
   await expect(badge(card, 'Proposed')).toBeVisible();
   await expect(card.getByLabel('You asked for')).toContainText('17:00');
-  await expect(card.getByLabel('The venue offers')).toContainText('18:30');
+  await expect(card.getByLabel('New time')).toContainText('18:30');
   await button(page, 'Accept new time').click();
 
   await expect(badge(card, 'Confirmed')).toBeVisible();

@@ -36,7 +36,7 @@ export const bookingCard = (page, text = 'Palm Salon') =>
 
 /** Text on the screen in front. Those beneath it in the stack are still in the document. */
 export const shown = (page, text) =>
-  page.getByText(text).filter({ visible: true });
+  page.getByText(text).and(page.locator(':not([aria-hidden=true] *):visible'));
 
 export const badge = (within, status) =>
   within.getByText(status, { exact: true }).filter({ visible: true });

@@ -82,7 +82,7 @@ export const booking = {
   },
 
   asked: 'You asked for',
-  offered: 'The venue offers',
+  offered: 'New time',
   acceptOffer: 'Accept new time',
   declineOffer: 'Decline',
   pickAnother: 'Pick another time',

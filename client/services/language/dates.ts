@@ -42,6 +42,15 @@ export function dateFormats(locale: Locale, t: T) {
     return `${day} ${names.months[month - 1]}`;
   }
 
+  /** "Thu, 7 Jan" */
+  function briefDay(date: LocalDate): string {
+    const { day, month } = partsOfDate(date);
+    return t('calendar.weekdayAndDate', {
+      weekday: names.shortWeekdays[weekdayOf(date)] ?? '',
+      date: `${day} ${names.shortMonths[month - 1]}`,
+    });
+  }
+
   /** "29 Rajab" */
   function hijriDay(date: LocalDate): string {
     const { day, month } = toHijri(date);
@@ -129,6 +138,7 @@ export function dateFormats(locale: Locale, t: T) {
     names,
     weekday,
     gregorianDay,
+    briefDay,
     hijriDay,
     gregorian,
     hijri,

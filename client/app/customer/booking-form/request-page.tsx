@@ -25,7 +25,7 @@ import { useDeclineProposalMutation } from '@/services/api/bookings';
 import { failureOf } from '@/services/api/failure';
 import { tapFeedback } from '@/services/device/haptics';
 import type { Screens } from '@/services/navigation';
-import { showToast } from '@/services/toast';
+import { hideToast, showToast } from '@/services/toast';
 import { colors } from '@/theme';
 
 import { ServiceHeading } from '../bookings/service-heading';
@@ -78,6 +78,8 @@ export function RequestPage({
 
   const handleSend = form.submit(async ({ displayName, ...details }) => {
     const { start } = time;
+    // An earlier "slot taken" must not hang over this try's outcome.
+    hideToast();
     if (start === undefined) return scrollTo({ part: 'times' });
     if (displayName !== null) await updateMe({ displayName }).unwrap();
 

@@ -47,6 +47,7 @@ export function RequestsInTheWay({
                 {personName !== null && ` · ${isolate(personName)}`}
               </Text>
               <DualDate
+                brief
                 variant="caption"
                 at={start}
                 timeZone={venue.timeZone}

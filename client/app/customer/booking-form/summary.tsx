@@ -9,7 +9,7 @@ import { useWatch } from 'react-hook-form';
 
 import { Card } from '@/components/card';
 import { DualDate } from '@/components/dual-date';
-import { Divider, Row } from '@/components/layout';
+import { Divider, Row, Stack } from '@/components/layout';
 import { Section } from '@/components/section';
 import { SummaryRow } from '@/components/summary-row';
 import { Text } from '@/components/text';
@@ -84,12 +84,14 @@ export function ChoiceLine({
 }: ChoiceProps): ReactElement {
   const { t, price } = useLanguage();
   return (
-    <Row wrap justify="space-between">
-      {start === undefined ? (
-        <Text color={colors.muted}>{t('bookingForm.chooseTime')}</Text>
-      ) : (
-        <DualDate at={start} timeZone={venue.timeZone} />
-      )}
+    <Row>
+      <Stack fill>
+        {start === undefined ? (
+          <Text color={colors.muted}>{t('bookingForm.chooseTime')}</Text>
+        ) : (
+          <DualDate brief at={start} timeZone={venue.timeZone} />
+        )}
+      </Stack>
       <Text variant="cardTitle" weight="bold" color={tones.green.color}>
         {price(service)}
       </Text>

@@ -140,7 +140,7 @@ function TimePanel({
       <Text variant="caption" weight="semibold" color={color}>
         {label}
       </Text>
-      <DualDate variant="stacked" color={color} {...moment} />
+      <DualDate brief variant="stacked" color={color} {...moment} />
     </View>
   );
 }

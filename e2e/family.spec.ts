@@ -1,0 +1,40 @@
+import { button, choice, shown } from './support/customer';
+import { expect, test } from './support/journey';
+
+test('a family member is added, edited and deleted under Profile', async ({
+  open,
+  standIn,
+}) => {
+  const customer = await standIn.signIn();
+  const page = await open('/profile', { as: customer, expectedErrors: /400/ });
+  await button(page, 'Family members').click();
+  await expect(shown(page, 'No family members yet')).toBeVisible();
+
+  await button(page, 'Add family member').click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText([
+    'This is needed.',
+    'Choose how you are related.',
+  ]);
+  await page.getByLabel('Name', { exact: true }).fill(' Sara ');
+  await choice(page, 'Daughter').click();
+  await page.getByLabel('Birth year').fill('2028');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('1900 to this year');
+  await page.getByLabel('Birth year').fill('٢٠١٦');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Daughter · Born 2016')).toBeVisible();
+
+  await button(page, 'Edit Sara').click();
+  await choice(page, 'Sister').click();
+  await page.getByLabel('Birth year').clear();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect((await customer.get('/me/family')).items).toMatchObject([
+    { name: 'Sara', relation: 'sister', birthYear: null },
+  ]);
+
+  await button(page, 'Delete Sara').click();
+  await button(page, 'Delete').click();
+  await expect(shown(page, 'No family members yet')).toBeVisible();
+});
