@@ -75,8 +75,7 @@ test('a decline shows its reason, and one tap starts the same booking again', as
   await button(page, 'Book again').click();
   await expect(dayTile(page, '7 January')).toBeChecked();
   await sendRequest(page, '19:00');
-  await expect(requestCard(inbox)).toContainText('19:00');
-  await expect(requestCard(inbox)).toContainText('Short at the sides');
+  await expect(requestCard(inbox)).toHaveText([/19:00.*Short at the sides/]);
 });
 
 test('the customer declines a proposal', async ({ open, standIn }) => {
@@ -112,6 +111,7 @@ test('a replaced proposal is the one accepted, even when the reply is lost', asy
   await button(page, 'Accept new time').click();
   await expect(badge(page, 'Confirmed')).toBeVisible();
   await expect(shown(page, /9 January 2027 · 11:15/)).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await expect(requestCard(inbox)).toHaveCount(0);
 });
 
@@ -138,7 +138,7 @@ test('when the offered time has gone, picking another declines the offer', async
 
   await expect(bookingCard(page)).toHaveText([/Pending.*20:00/]);
   expect((await customer.get(`/bookings/${id}`)).status).toBe('declined');
-  await expect(requestCard(inbox)).toContainText('20:00');
+  await expect(requestCard(inbox)).toHaveText([/20:00/]);
 });
 
 test('an unanswered request expires on both sides', async ({
@@ -151,8 +151,10 @@ test('an unanswered request expires on both sides', async ({
   await expect(badge(page, 'Expired')).toBeVisible();
   await expect(history(page).last()).toContainText('expired without an answer');
   await expect(button(page, 'Cancel request')).toHaveCount(0);
-  await expect(button(page, 'Book again')).toBeVisible();
   await expect(requestCard(inbox)).toHaveCount(0);
+
+  await button(page, 'Book again').click();
+  await expect(choice(page, '17:00')).toBeChecked();
 });
 
 test('Cancel lasts until two hours before, and then becomes "Call the venue"', async ({

@@ -13,7 +13,8 @@ import { expect, signInOnScreen, test } from './support/journey';
 import { everyDay, HAIRCUT, riyadh } from './support/stand-in';
 
 const note = (page) => page.getByLabel('Note for the venue');
-const bookingsOf = async (customer) => (await customer.get('/bookings')).items;
+const bookingsOf = async (customer) =>
+  (await customer.get('/bookings?tab=upcoming')).items;
 
 test('four taps lead from Home to a sent request, and on to another person at the next time', async ({
   open,
@@ -51,15 +52,16 @@ test('the form opens on the first free day, and marks the full and closed ones',
   standIn,
 }) => {
   const { venue } = await standIn.registerVenue({
-    hours: everyDay('11:00', '13:00').filter(({ day }) => day !== 4),
+    hours: everyDay('11:00', '13:00').filter(({ day }) => day !== 5),
   });
   for (const time of ['11:00', '12:00'])
-    await (await standIn.signIn()).book(venue, `2027-01-06 ${time}`);
+    await (await standIn.signIn()).book(venue, `2027-01-07 ${time}`);
+  await standIn.setClock(riyadh('2027-01-06 14:00'));
   const page = await open(formPath(venue), { as: await standIn.signIn() });
 
-  await expect(dayTile(page, '8 January')).toBeChecked();
-  await expect(dayTile(page, '6 January')).toContainText('Full');
-  await expect(dayTile(page, '7 January')).toContainText('Closed');
+  await expect(dayTile(page, '9 January')).toBeChecked();
+  await expect(dayTile(page, '7 January')).toContainText('Full');
+  await expect(dayTile(page, '8 January')).toContainText('Closed');
   await expect(page.getByRole('radiogroup', { name: 'Morning' })).toHaveText(
     '11:00',
   );
@@ -67,9 +69,9 @@ test('the form opens on the first free day, and marks the full and closed ones',
     '12:00',
   );
 
-  await dayTile(page, '6 January').click();
+  await dayTile(page, '7 January').click();
   await button(page, 'Go to the next free day').click();
-  await expect(dayTile(page, '8 January')).toBeChecked();
+  await expect(dayTile(page, '9 January')).toBeChecked();
   await button(page, 'Send request').click();
   await expect(shown(page, 'Choose a time to send')).toBeInViewport();
 });
@@ -345,7 +347,11 @@ for (const timezoneId of ['America/Sao_Paulo', 'Asia/Dubai']) {
 
     await staff.post(`/staff/bookings/${id}/accept`);
     await button(page, 'Show e-ticket').click();
-    for (const fact of [/^23:00$/, /^Thursday, 7 January 2027$/, 'Riyadh time'])
+    for (const fact of [
+      /^23:00$/,
+      /^Thursday, 7 January 2027$/,
+      /AH · Riyadh time/,
+    ])
       await expect(shown(page, fact)).toBeVisible();
   });
 }

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/empty-state';
 import { QueryFallback } from '@/components/query-fallback';
 import { Screen } from '@/components/screen';
 import { useLanguage } from '@/hooks/use-language';
+import { useNow } from '@/hooks/use-now';
 import { useUpcomingBookings } from '@/hooks/use-upcoming-bookings';
 import { useBookingQuery } from '@/services/api/bookings';
 import { useFamilyQuery } from '@/services/api/family';
@@ -21,6 +22,7 @@ export function BookingFormScreen({
   navigation,
 }: ScreenProps<'BookingForm'>): ReactElement {
   const { t } = useLanguage();
+  const now = useNow();
   const { venueId, serviceId } = params;
   const venueQuery = useVenueQuery(venueId);
   const familyQuery = useFamilyQuery();
@@ -43,6 +45,7 @@ export function BookingFormScreen({
         service={service}
         family={family}
         prefill={prefillFor(params, {
+          now,
           venue,
           family,
           upcoming,

@@ -1,4 +1,9 @@
-import type { Booking, FamilyMember, Venue } from '@venue-booking/core';
+import type {
+  Booking,
+  FamilyMember,
+  Instant,
+  Venue,
+} from '@venue-booking/core';
 import { instant, parseInput } from '@venue-booking/core/schemas';
 
 import type { Screens } from '@/services/navigation';
@@ -14,6 +19,7 @@ export interface Prefill {
 }
 
 interface Known {
+  now: Instant;
   venue: Venue;
   family: FamilyMember[];
   upcoming: Booking[];
@@ -63,14 +69,15 @@ export function prefillFor(
   }
 
   const member = family.find(({ id }) => id === earlier.familyMemberId);
-  const offerIsOpen = earlier.status === 'proposed';
+  // The venue never turned down the time of a request that expired.
+  const stillWanted = earlier.status === 'expired' && askedStart > known.now;
   return {
     values: {
       ...table,
       familyMemberId: member?.id ?? null,
       note: earlier.note ?? '',
     },
-    opening: { near: askedStart },
-    replacesOffer: offerIsOpen ? earlier.id : undefined,
+    opening: stillWanted ? { at: askedStart } : { near: askedStart },
+    replacesOffer: earlier.status === 'proposed' ? earlier.id : undefined,
   };
 }

@@ -68,7 +68,11 @@ export function RequestPage({
     displayName: asksName ? '' : null,
   });
   const { control, failure, formState } = form;
-  const note = useWatch({ control, name: 'note' });
+  const wroteNote = useWatch({
+    control,
+    compute: ({ note }) =>
+      Boolean(note?.trim()) && note !== prefill.values.note,
+  });
 
   const ids = { venueId: venue.id, serviceId: service.id };
   const [updateMe] = useUpdateMeMutation();
@@ -169,9 +173,7 @@ export function RequestPage({
         />
         <Summary {...choice} control={control} family={family} />
       </Stack>
-      <LeaveGuard
-        unsent={!sent && Boolean(note?.trim()) && note !== prefill.values.note}
-      />
+      <LeaveGuard unsent={wroteNote && !sent} />
     </Screen>
   );
 }

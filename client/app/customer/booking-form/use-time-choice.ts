@@ -14,7 +14,7 @@ import {
   useSlotsQuery,
 } from '@/services/api/venues';
 
-/** How the form opens: on one time, on the first free time after one, or on a day. */
+/** How the form opens: on one time, on the first free time after one, or on the day of one. */
 export type Opening = { at: Instant } | { after: Instant } | { near: Instant };
 
 interface Choice {
@@ -23,6 +23,8 @@ interface Choice {
   /** The server refused `start`, whatever the list of times still says. */
   refused?: boolean;
   seekAfter?: Instant;
+  /** `date` is only a suggestion, to be dropped if it has no free time. */
+  ifFree?: boolean;
 }
 
 const DAYS_FETCHED_AHEAD = 4;
@@ -33,7 +35,7 @@ function firstChoice(opening: Opening | undefined, timeZone: string): Choice {
     return { date: localDateAt(opening.at, timeZone), start: opening.at };
   return 'after' in opening
     ? { date: localDateAt(opening.after, timeZone), seekAfter: opening.after }
-    : { date: localDateAt(opening.near, timeZone) };
+    : { date: localDateAt(opening.near, timeZone), ifFree: true };
 }
 
 function freeStartsOf(day: DaySlots | undefined): Instant[] {
@@ -73,7 +75,9 @@ export function useTimeChoice(
   const [choice, setChoice] = useState(() => firstChoice(opening, timeZone));
 
   // A link can name any day, and midnight can pass while the form is open.
-  const listed = days?.some((day) => day.date === choice.date);
+  const listed = days?.some(
+    (day) => day.date === choice.date && (!choice.ifFree || day.freeSlots > 0),
+  );
   if (firstFree && !listed) setChoice({ date: firstFree });
 
   const date = listed ? choice.date : undefined;

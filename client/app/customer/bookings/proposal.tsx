@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { DualDate } from '@/components/dual-date';
+import { FormFailure } from '@/components/form-fields';
 import { Row, Stack } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
@@ -15,9 +16,14 @@ import {
   useAcceptProposalMutation,
   useDeclineProposalMutation,
 } from '@/services/api/bookings';
-import { failureOf } from '@/services/api/failure';
+import {
+  type Failure,
+  failureOf,
+  isInconclusive,
+} from '@/services/api/failure';
 import { textLength } from '@/services/device/fonts';
 import { tapFeedback } from '@/services/device/haptics';
+import { showToast } from '@/services/toast';
 import { radius, space, type Tone, tones } from '@/theme';
 
 interface ProposalProps {
@@ -25,24 +31,35 @@ interface ProposalProps {
   offered: IsoInstant;
 }
 
+/** These are said beside the offer, so that they go if it changes or turns out to be accepted. */
+const isSaidInPlace = (failure: Failure): boolean =>
+  failure.code === 'slot_taken' || isInconclusive(failure);
+
 /** The asked and the offered time side by side, and the customer's three answers. */
 export function Proposal({ booking, offered }: ProposalProps): ReactElement {
-  const { t } = useLanguage();
+  const { t, dates } = useLanguage();
   const navigation = useNavigation();
   const toastFailure = useFailureToast();
   const [accept, acceptance] = useAcceptProposalMutation();
   const [decline, refusal] = useDeclineProposalMutation();
   const [declining, setDeclining] = useState(false);
-  const [takenOffer, setTakenOffer] = useState<IsoInstant | null>(null);
-  const taken = takenOffer === offered;
+  const failure =
+    acceptance.error && acceptance.originalArgs?.proposedStart === offered
+      ? failureOf(acceptance.error)
+      : null;
+  const taken = failure?.code === 'slot_taken';
   const { id, venueId, serviceId } = booking;
   const { timeZone } = booking.venue;
 
   async function handleAccept(): Promise<void> {
     const { error } = await accept({ id, proposedStart: offered });
     tapFeedback(error ? 'error' : 'success');
-    if (failureOf(error).code === 'slot_taken') setTakenOffer(offered);
-    else if (error) toastFailure(error);
+    if (!error) {
+      showToast('success', t('booking.event.accept_proposal'), {
+        detail: dates.moment(offered, timeZone),
+        onPress: () => navigation.navigate('Ticket', { bookingId: id }),
+      });
+    } else if (!isSaidInPlace(failureOf(error))) toastFailure(error);
   }
 
   async function handleDecline(): Promise<void> {
@@ -67,6 +84,9 @@ export function Proposal({ booking, offered }: ProposalProps): ReactElement {
         />
       </Row>
       <Stack gap="sm">
+        {failure && isInconclusive(failure) && (
+          <FormFailure failure={failure} />
+        )}
         {taken ? (
           <Notice tone="danger" message={t('booking.offerTaken')} />
         ) : (
