@@ -10,6 +10,7 @@ import {
   shown,
 } from './support/customer';
 import { expect, test } from './support/journey';
+import { confirmedBooking } from './support/scenes';
 import {
   acceptRequest,
   declineRequest,
@@ -161,10 +162,9 @@ test('Cancel lasts until two hours before, and then becomes "Call the venue"', a
   open,
   standIn,
 }) => {
-  const { venue, staff } = await standIn.registerVenue();
+  const salon = await standIn.registerVenue();
   const customer = await standIn.signIn();
-  const { id } = await customer.book(venue, '2027-01-06 17:00');
-  await staff.post(`/staff/bookings/${id}/accept`);
+  const { id } = await confirmedBooking(salon, customer, '2027-01-06 17:00');
   await standIn.setClock(riyadh('2027-01-06 14:58'));
   const page = await open(`/bookings/${id}`, {
     as: customer,

@@ -7,15 +7,10 @@ import {
   shown,
 } from './support/customer';
 import { expect, signInOnScreen, test } from './support/journey';
+import { confirmedBooking } from './support/scenes';
 import { riyadh } from './support/stand-in';
 
 const OFFLINE = /ERR_INTERNET_DISCONNECTED|WebSocket/;
-
-async function ticketFor(customer, { venue, staff }, time) {
-  const { id } = await customer.book(venue, time);
-  await staff.post(`/staff/bookings/${id}/accept`);
-  return customer.get(`/bookings/${id}`);
-}
 
 const LEAVINGS = {
   async 'signs out'(page) {
@@ -38,7 +33,7 @@ for (const [leaves, leave] of Object.entries(LEAVINGS)) {
     const salon = await standIn.registerVenue();
     const amal = await standIn.signIn({ name: 'Amal' });
     const badr = await standIn.signIn({ name: 'Badr' });
-    const hers = await ticketFor(amal, salon, '2027-01-06 17:00');
+    const hers = await confirmedBooking(salon, amal, '2027-01-06 17:00');
     await standIn.setClock(riyadh('2027-01-06 09:01'));
     const page = await open('/bookings', {
       as: amal,
@@ -50,7 +45,7 @@ for (const [leaves, leave] of Object.entries(LEAVINGS)) {
     await leave(page, amal);
     await signInOnScreen(page, standIn, badr.phone);
     await expect(shown(page, 'No upcoming bookings')).toBeVisible();
-    const his = await ticketFor(badr, salon, '2027-01-06 18:00');
+    const his = await confirmedBooking(salon, badr, '2027-01-06 18:00');
     await expect.poll(() => deviceStorage(page)).toContain(his.ticketCode);
     await appSaved(page);
 
@@ -71,9 +66,7 @@ test('a scanned ticket reads as used, and leaves the device', async ({
 }) => {
   const salon = await standIn.registerVenue();
   const customer = await standIn.signIn();
-  const { id, ticketCode } = await ticketFor(
-    customer,
-    salon,
+  const { id, ticketCode } = await confirmedBooking(salon, customer,
     '2027-01-06 10:00',
   );
   const page = await open(`/bookings/${id}/ticket`, { as: customer });

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { Linking } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { navigationRef } from '@/services/navigation';
 
+import { confirmedBooking } from '../../e2e/support/scenes';
 import {
   coldStart,
   everyDay,
@@ -16,8 +17,9 @@ import {
   standIn,
 } from './support/launch';
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name, role = 'button') {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
 
 const formPath = (venue) => `/venues/${venue.id}/book/${venue.services[0].id}`;
 
@@ -33,7 +35,8 @@ async function booked(...answers) {
   return { venue, customer, booking: await customer.get(`/bookings/${id}`) };
 }
 
-afterEach(() => jest.restoreAllMocks());
+const { fetch } = globalThis;
+afterEach(() => void (globalThis.fetch = fetch));
 
 test('a first request saves the name, is felt, and leaves the form out of the back stack', async () => {
   const { venue } = await standIn.registerVenue();
@@ -55,7 +58,7 @@ test('a first request saves the name, is felt, and leaves the form out of the ba
   expect(navigationRef.getRootState().routes).toMatchObject([
     { name: 'Customer' },
   ]);
-  expect((await customer.get('/bookings')).items).toMatchObject([
+  expect((await act(() => customer.get('/bookings'))).items).toMatchObject([
     {
       personName: 'Noura',
       start: riyadh('2027-01-08 17:00'),
@@ -83,7 +86,7 @@ test('a time taken meanwhile is felt, and the nearest ones are offered', async (
   const { venue } = await standIn.registerVenue();
   await launch(formPath(venue), { as: await standIn.signIn() });
   await press('17:00', 'radio');
-  await (await standIn.signIn()).book(venue, '2027-01-06 17:00');
+  await act(async () => (await standIn.signIn()).book(venue, '2027-01-06 17:00'));
   await press('Send request');
 
   await screen.findByRole('radio', { name: '17:00, taken', disabled: true });
@@ -100,14 +103,12 @@ test('an accepted proposal’s ticket shows after a cold start with no connectio
   await launch('/bookings', { as: customer });
   await press('Accept new time');
   await screen.findByText('Confirmed');
-  const { ticketCode } = await customer.get(`/bookings/${booking.id}`);
+  const { ticketCode } = await act(() => customer.get(`/bookings/${booking.id}`));
   await waitFor(async () => expect(await stored()).toContain(ticketCode));
 
-  await coldStart('/bookings', () =>
-    jest
-      .spyOn(globalThis, 'fetch')
-      .mockRejectedValue(new TypeError('Network request failed')),
-  );
+  await coldStart('/bookings', () => {
+    globalThis.fetch = () => Promise.reject(new TypeError('No network'));
+  });
   setOnline(false);
   await press('Show e-ticket');
   await screen.findByLabelText('QR code of your ticket');
@@ -118,14 +119,12 @@ test('an accepted proposal’s ticket shows after a cold start with no connectio
 });
 
 test('tickets beyond the first page of bookings are saved too', async () => {
-  const { venue, staff } = await standIn.registerVenue({
+  const salon = await standIn.registerVenue({
     services: [{ ...HAIRCUT, capacityPerSlot: 101 }],
   });
   const customer = await standIn.signIn();
-  for (let count = 0; count < 101; count++) {
-    const { id } = await customer.book(venue, '2027-01-07 17:00');
-    await staff.post(`/staff/bookings/${id}/accept`);
-  }
+  for (let count = 0; count < 101; count++)
+ await confirmedBooking(salon, customer, '2027-01-07 17:00');
   await customer.patch('/me', { notificationsOn: false });
   await launch('/privacy', { as: customer });
 
@@ -139,6 +138,7 @@ test('once it is too late to cancel, the venue is a call away', async () => {
   await standIn.setClock(riyadh('2027-01-06 15:01'));
   await launch(`/bookings/${booking.id}`, { as: customer });
 
+  jest.mocked(Linking.openURL).mockResolvedValueOnce(true);
   await press('Call the venue');
   expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+966112345678');
 });
@@ -154,11 +154,12 @@ test('a review needs its stars, and going back asks before its text is lost', as
   await press('Submit review');
   await screen.findByText('Choose from 1 to 5 stars.');
   await press('4 stars', 'radio');
+  await waitFor(() => expect(screen.queryByText(/^Choose from/)).toBeNull());
   await press('Submit review');
 
   await screen.findByText('History');
   await waitFor(() => expect(screen.queryByText('Write review')).toBeNull());
-  expect((await customer.get(`/venues/${venue.id}`)).reviews).toMatchObject([
+  expect((await act(() => customer.get(`/venues/${venue.id}`))).reviews).toMatchObject([
     { stars: 4, text: 'Sharp', authorName: 'Noura' },
   ]);
 });

@@ -6,16 +6,15 @@ import {
   shown,
 } from '../support/customer';
 import { expect, test } from '../support/journey';
+import { confirmedBooking } from '../support/scenes';
 
 test('check 7: a ticket that was never opened shows after a reload offline', async ({
   open,
   standIn,
 }) => {
-  const { venue, staff } = await standIn.registerVenue();
+  const salon = await standIn.registerVenue();
   const customer = await standIn.signIn();
-  const { id } = await customer.book(venue, '2027-01-06 17:00');
-  await staff.post(`/staff/bookings/${id}/accept`);
-  const { ticketCode } = await customer.get(`/bookings/${id}`);
+  const { id, ticketCode } = await confirmedBooking(salon, customer, '2027-01-06 17:00');
 
   const page = await open('/', {
     as: customer,
