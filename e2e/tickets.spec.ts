@@ -66,7 +66,9 @@ test('a scanned ticket reads as used, and leaves the device', async ({
 }) => {
   const salon = await standIn.registerVenue();
   const customer = await standIn.signIn();
-  const { id, ticketCode } = await confirmedBooking(salon, customer,
+  const { id, ticketCode } = await confirmedBooking(
+    salon,
+    customer,
     '2027-01-06 10:00',
   );
   const page = await open(`/bookings/${id}/ticket`, { as: customer });

@@ -1,5 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { Linking } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -86,7 +92,9 @@ test('a time taken meanwhile is felt, and the nearest ones are offered', async (
   const { venue } = await standIn.registerVenue();
   await launch(formPath(venue), { as: await standIn.signIn() });
   await press('17:00', 'radio');
-  await act(async () => (await standIn.signIn()).book(venue, '2027-01-06 17:00'));
+  await act(async () =>
+    (await standIn.signIn()).book(venue, '2027-01-06 17:00'),
+  );
   await press('Send request');
 
   await screen.findByRole('radio', { name: '17:00, taken', disabled: true });
@@ -103,7 +111,9 @@ test('an accepted proposal’s ticket shows after a cold start with no connectio
   await launch('/bookings', { as: customer });
   await press('Accept new time');
   await screen.findByText('Confirmed');
-  const { ticketCode } = await act(() => customer.get(`/bookings/${booking.id}`));
+  const { ticketCode } = await act(() =>
+    customer.get(`/bookings/${booking.id}`),
+  );
   await waitFor(async () => expect(await stored()).toContain(ticketCode));
 
   await coldStart('/bookings', () => {
@@ -124,7 +134,7 @@ test('tickets beyond the first page of bookings are saved too', async () => {
   });
   const customer = await standIn.signIn();
   for (let count = 0; count < 101; count++)
- await confirmedBooking(salon, customer, '2027-01-07 17:00');
+    await confirmedBooking(salon, customer, '2027-01-07 17:00');
   await customer.patch('/me', { notificationsOn: false });
   await launch('/privacy', { as: customer });
 
@@ -159,7 +169,7 @@ test('a review needs its stars, and going back asks before its text is lost', as
 
   await screen.findByText('History');
   await waitFor(() => expect(screen.queryByText('Write review')).toBeNull());
-  expect((await act(() => customer.get(`/venues/${venue.id}`))).reviews).toMatchObject([
-    { stars: 4, text: 'Sharp', authorName: 'Noura' },
-  ]);
+  expect(
+    (await act(() => customer.get(`/venues/${venue.id}`))).reviews,
+  ).toMatchObject([{ stars: 4, text: 'Sharp', authorName: 'Noura' }]);
 });

@@ -14,7 +14,11 @@ test('check 7: a ticket that was never opened shows after a reload offline', asy
 }) => {
   const salon = await standIn.registerVenue();
   const customer = await standIn.signIn();
-  const { id, ticketCode } = await confirmedBooking(salon, customer, '2027-01-06 17:00');
+  const { id, ticketCode } = await confirmedBooking(
+    salon,
+    customer,
+    '2027-01-06 17:00',
+  );
 
   const page = await open('/', {
     as: customer,

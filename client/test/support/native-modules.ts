@@ -27,6 +27,11 @@ jest.mock('expo-crypto', () => ({
   getRandomBytes: require('node:crypto').randomBytes,
 }));
 
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics/src/Haptics.types'),
+  notificationAsync: jest.fn(async () => {}),
+}));
+
 jest.mock('expo-linking', () => ({
   createURL: (path) => `venuebooking:/${path}`,
 }));
