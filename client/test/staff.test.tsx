@@ -15,8 +15,10 @@ import {
   standIn,
 } from './support/launch';
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 
 async function inboxWithRequest() {
   const { venue, staff } = await standIn.registerVenue();
@@ -34,7 +36,7 @@ async function pickOnPhone(day, moment) {
     act(() => props.onValueChange({}, moment));
     return [props];
   }
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+  const open = jest.mocked(DateTimePickerAndroid.open);
   await press(/^Or choose any time/);
   for (const answer of [day, moment])
     act(() => open.mock.lastCall[0].onValueChange({}, answer));
@@ -64,7 +66,9 @@ test('the phone’s picker proposes a time in the venue’s zone, shown in both 
 
   await press('Propose 18:30');
   await screen.findByText('Waiting for the customer');
-  expect((await stored()).proposedStart).toBe('2027-01-09T15:30:00.000Z');
+  expect((await waitFor(stored)).proposedStart).toBe(
+    '2027-01-09T15:30:00.000Z',
+  );
 });
 
 test('staff can call the customer, and accept only while online', async () => {
@@ -78,7 +82,7 @@ test('staff can call the customer, and accept only while online', async () => {
   setOnline(true);
   await press('Accept');
   await screen.findByText('Your answer has been sent.');
-  expect((await stored()).status).toBe('confirmed');
+  expect((await waitFor(stored)).status).toBe('confirmed');
 });
 
 test('a reason typed before the dialog was closed is still there', async () => {
@@ -94,7 +98,7 @@ test('a reason typed before the dialog was closed is still there', async () => {
   await press('Decline');
   await press('Decline request');
   await screen.findByText('Your answer has been sent.');
-  expect((await stored()).declineReason).toBe('No water today');
+  expect((await waitFor(stored)).declineReason).toBe('No water today');
 });
 
 test('the phone reopens on the side that was last used', async () => {
@@ -124,6 +128,11 @@ describe('scanning', () => {
     jest
       .mocked(Camera.requestCameraPermissionsAsync)
       .mockResolvedValue(permission);
+    // An unread notification would be felt too.
+    const { items } = await salon.staff.get('/notifications');
+    await salon.staff.post('/notifications/read', {
+      ids: items.map((item) => item.id),
+    });
     jest.mocked(notificationAsync).mockClear();
     await launch('/staff', { as: salon.staff });
     await press('Scan ticket');
@@ -158,7 +167,7 @@ describe('scanning', () => {
       ['error'],
       ['success'],
     ]);
-    expect((await stored()).status).toBe('completed');
+    expect((await waitFor(stored)).status).toBe('completed');
   });
 
   test('a refused camera leads to Settings, or to completing the visit in the agenda', async () => {
@@ -173,6 +182,6 @@ describe('scanning', () => {
     await press(/Noura Hassan/);
     await press('Complete');
     await screen.findByText(/^Visit completed for/);
-    expect((await stored()).status).toBe('completed');
+    expect((await waitFor(stored)).status).toBe('completed');
   });
 });

@@ -7,6 +7,7 @@ import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Row, Stack } from '@/components/layout';
 import { Text } from '@/components/text';
+import { useDesktop } from '@/hooks/use-desktop';
 import { useLanguage } from '@/hooks/use-language';
 import { useUser } from '@/hooks/use-session';
 import { useAppSelector } from '@/hooks/use-store';
@@ -15,7 +16,6 @@ import { colors, radius, sizes, space, tones } from '@/theme';
 
 import { Columns } from './parts/columns';
 import { SiteFrame } from './parts/site-frame';
-import { useDesktop } from './parts/use-desktop';
 import { useWords } from './use-words';
 
 const BENEFITS = [

@@ -4,9 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/card';
 import { Row, Stack } from '@/components/layout';
 import { Text } from '@/components/text';
+import { useDesktop } from '@/hooks/use-desktop';
 import { colors, space } from '@/theme';
-
-import { useDesktop } from './use-desktop';
 
 interface PanelProps {
   title?: string;

@@ -5,10 +5,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useDesktop } from '@/hooks/use-desktop';
 import { textLength } from '@/services/device/fonts';
 import { colors, radius, space, tones } from '@/theme';
 
-import { useDesktop } from '../parts/use-desktop';
 import { useWords } from '../use-words';
 import { PAGES } from './pages';
 

@@ -5,12 +5,12 @@ import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import { Stack } from '@/components/layout';
 import { QueryFallback } from '@/components/query-fallback';
 import { Text } from '@/components/text';
+import { useDesktop } from '@/hooks/use-desktop';
 import { useOwnedVenueQuery } from '@/services/api/business';
 import type { BusinessPages } from '@/services/navigation';
 import { colors, sizes, space } from '@/theme';
 
 import { SiteFrame } from '../parts/site-frame';
-import { useDesktop } from '../parts/use-desktop';
 import { useWords } from '../use-words';
 import { Menu } from './menu';
 import { PAGES } from './pages';

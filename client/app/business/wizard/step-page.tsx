@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Row, Stack } from '@/components/layout';
 import { Text } from '@/components/text';
+import { useDesktop } from '@/hooks/use-desktop';
 import { useLanguage } from '@/hooks/use-language';
 import { colors, space, tones } from '@/theme';
 
 import { SiteFrame } from '../parts/site-frame';
-import { useDesktop } from '../parts/use-desktop';
 import { useWords } from '../use-words';
 
 const STEPS = ['details', 'hours', 'services', 'preview'] as const;

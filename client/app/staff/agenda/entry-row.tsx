@@ -40,7 +40,7 @@ export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
       style={[styles.row, entry.kind === 'block' && styles.rowBlocked]}
       onPress={onPress}
     >
-      <Times {...entry} />
+      <Times start={entry.start} end={entry.end} />
       {entry.kind === 'block' ? (
         <BlockWords block={entry.block} span={entry} />
       ) : (

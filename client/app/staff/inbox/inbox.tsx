@@ -7,12 +7,12 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { VenuePhoto } from '@/components/venue-photo';
+import { useDesktop } from '@/hooks/use-desktop';
 import { useLanguage } from '@/hooks/use-language';
 import { chimeIsBlocked, playChime } from '@/services/device/chime';
 import { sizes, tones } from '@/theme';
 
 import { ScanButton } from '../scan-button';
-import { useDesktop } from '../use-desktop';
 import { useVenue } from '../use-venue';
 import { RequestList } from './request-list';
 
