@@ -18,7 +18,6 @@ import { MonthPicker } from '../calendar/month-picker';
 import { Card } from '../card';
 import { DualDate } from '../dual-date';
 import { Field } from '../field';
-import { IconRow } from '../icon-row';
 import { Row } from '../layout';
 import { TextBox } from '../text-box';
 import type { DateTimeFieldProps } from './props';
@@ -77,9 +76,7 @@ export function DateTimeField({
           style={[styles.day, { flexBasis: textLength(200) }]}
           onPress={() => setPickingDate(true)}
         >
-          <IconRow icon="calendar">
-            <DualDate date={date} />
-          </IconRow>
+          <DualDate date={date} />
         </Card>
         <View style={[styles.time, { flexBasis: textLength(84) }]}>
           <TextBox

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radius } from '@/theme';
 
+const LARGEST = 420;
 const QR_ONLY = { barcodeTypes: ['qr' as const] };
 
 interface ViewfinderProps {
@@ -39,7 +40,7 @@ export function Viewfinder({
 const styles = StyleSheet.create({
   frame: {
     width: '100%',
-    maxWidth: 420,
+    maxWidth: LARGEST,
     aspectRatio: 1,
     alignSelf: 'center',
     alignItems: 'center',
@@ -54,6 +55,8 @@ const styles = StyleSheet.create({
     aspectRatio: 1,
     borderWidth: 3,
     borderColor: colors.onAccent,
+    // Dims all that lies outside the target.
+    boxShadow: `0 0 0 ${LARGEST}px ${colors.scrim}`,
     borderRadius: radius.large,
   },
 });
