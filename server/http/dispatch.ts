@@ -49,7 +49,10 @@ export function dispatch(
     const address = request.ip ?? '';
     const token = bearerToken(request.headers.authorization);
     const user = token ? await authenticate(context, token) : null;
-    await rateLimit(user?.id ?? address);
+    // Photos are fetched without a session, so they would soon spend a carrier's shared allowance.
+    await rateLimit(
+      route.produces ? `photos ${address}` : (user?.id ?? address),
+    );
     requireAccess(access, user);
 
     const params = readParams(request);

@@ -57,6 +57,9 @@ export function openPostgres(connectionString: string): Database {
     connectionString,
     connectionTimeoutMillis: 10 * SECOND,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+    // A process that freezes or drops off the network must not keep a venue locked for the others.
+    idle_in_transaction_session_timeout: 30 * SECOND,
   };
   const pool = openPool(config);
   const db = new Kysely<Tables>({

@@ -52,10 +52,23 @@ function classify(error: unknown): never {
   throw isPassing ? new DatabaseUnavailable(error) : error;
 }
 
+/** When processes meet at a new file, SQLite fails this switch at once where it would wait for any other lock. */
+function switchToWal(file: Sqlite.Database, retries = 20): void {
+  try {
+    file.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (retries === 0 || (error as { code?: string }).code !== 'SQLITE_BUSY')
+      throw error;
+    // Taking the write lock does wait.
+    file.exec('begin immediate; commit');
+    switchToWal(file, retries - 1);
+  }
+}
+
 /** Opens a file, or `:memory:`. */
 export function openSqlite(path: string): Database {
   const file = new Sqlite(path);
-  file.pragma('journal_mode = WAL');
+  switchToWal(file);
   // A reopened WAL file falls back to NORMAL, which can lose a commit to a power cut.
   file.pragma('synchronous = FULL');
   // Otherwise a deleted account would stay readable in the file's free space.

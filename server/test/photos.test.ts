@@ -69,6 +69,19 @@ describeApi("a venue's photos", (start) => {
     await supertest(api.url).get(first.cardUrl).expect(404);
   });
 
+  test("fetching photos spends none of an address's other requests", async () => {
+    const api = await start({ settings: { RATE_LIMIT_PER_MINUTE: '2' } });
+    const { body } = await upload(
+      (await api.venue()).owner,
+      await picture().png().toBuffer(),
+    );
+    const fetches = await Promise.all(
+      [1, 2, 3].map(() => supertest(api.url).get(body.cardUrl)),
+    );
+    expect(tally(fetches)).toEqual({ 200: 2, '429 rate_limited': 1 });
+    await api.guest.get('/venues').expect(200);
+  });
+
   test('a venue holds ten, and a retried upload counts once', async () => {
     const api = await start();
     const { owner } = await api.venue();
