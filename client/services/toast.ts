@@ -1,6 +1,8 @@
 import { type Instant, SECOND } from '@venue-booking/core';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
+import { speak } from './device/speech';
+
 export type ToastKind = 'success' | 'error' | 'info';
 
 interface ToastOptions {
@@ -34,6 +36,7 @@ export function showToast(
   };
   latest = { toast, until: Date.now() + SHOWN_FOR };
   Toast.show(toast);
+  speak(message);
 }
 
 /** A toast shows in the topmost dialog. When that closes, this carries the toast on beneath it. */

@@ -23,7 +23,7 @@ jest.mock('@/app/customer/profile/privacy', () => ({
   },
 }));
 
-jest.mock('@/app/staff/staff-tabs', () => {
+jest.mock('@/app/staff/screens', () => {
   throw new Error('The bundle could not be fetched');
 });
 

@@ -1,12 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR } from '@venue-booking/core';
-import { AppState, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, Linking, Platform } from 'react-native';
 
 import { onDeviceClock } from '@/services/clock';
 import { navigationRef } from '@/services/navigation';
 
-import { coldStart, launch, riyadh, standIn } from './support/launch';
+import {
+  coldStart,
+  launch,
+  meanwhile,
+  riyadh,
+  standIn,
+} from './support/launch';
 import { notificationCentre as phone } from './support/notification-centre';
 
 const ACCEPTED = 'Your request was accepted';
@@ -23,8 +29,6 @@ beforeEach(async () => {
   jest.mocked(AppState.addEventListener).mockClear();
 });
 
-/** The app goes on working while a test calls the server. */
-const meanwhile = (work) => act(work);
 const answer = (action, body?) =>
   meanwhile(() => staff.post(`/staff/bookings/${booking.id}/${action}`, body));
 const bookingsTab = (unread) =>
@@ -61,6 +65,9 @@ describe('an answer', () => {
 
     const toast = await screen.findByText(ACCEPTED);
     await bookingsTab(1);
+    expect(
+      jest.mocked(AccessibilityInfo.announceForAccessibility).mock.lastCall,
+    ).toEqual(Platform.select({ ios: [ACCEPTED] }));
     await waitFor(() => expect(phone.badge).toBe(1));
     expect(phone.presented).toMatchObject([
       {
@@ -89,8 +96,8 @@ describe('an answer', () => {
     );
 
     await coldStart('/profile');
+    await bookingsTab(1);
     await answer('decline');
-    await bookingsTab(2);
     await waitFor(() =>
       expect(titles()).toEqual([
         'The venue suggests another time',

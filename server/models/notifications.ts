@@ -1,7 +1,7 @@
 import type { Instant } from '@venue-booking/core';
 
 import { isPast, type PageRequest } from './keyset';
-import { rowStatement, statement } from './statement';
+import { isAmong, rowStatement, statement } from './statement';
 import type { Db, Row } from './tables';
 
 export type NotificationRow = Row<'notifications'>;
@@ -54,6 +54,12 @@ export const countUnread = rowStatement((db, { userId }: { userId: string }) =>
     .where('readAt', 'is', null),
 );
 
+const markingRead = (db: Db, now: Instant) =>
+  db
+    .updateTable('notifications')
+    .set({ readAt: now, nudgeAt: null })
+    .where('readAt', 'is', null);
+
 export async function markRead(
   db: Db,
   userId: string,
@@ -61,14 +67,27 @@ export async function markRead(
   now: Instant,
 ): Promise<void> {
   if (ids.length === 0) return;
-  await db
-    .updateTable('notifications')
-    .set({ readAt: now, nudgeAt: null })
+  await markingRead(db, now)
     .where('userId', '=', userId)
     .where('id', 'in', ids)
-    .where('readAt', 'is', null)
     .execute();
 }
+
+/** `userIds` is a list in JSON. */
+export const retireBookingNews = statement(
+  (db, params: { bookingId: string; userIds: string; now: Instant }) =>
+    markingRead(db, params.now)
+      .where(isAmong(db, 'userId', params.userIds))
+      .where('bookingId', '=', params.bookingId),
+);
+
+export const retireQueueNews = statement(
+  (db, params: { venueId: string; userId: string; now: Instant }) =>
+    markingRead(db, params.now)
+      .where('userId', '=', params.userId)
+      .where('venueId', '=', params.venueId)
+      .where('bookingId', 'is', null),
+);
 
 /** The next batch of unread notifications that are due to be texted, with their readers. */
 export function nudgesDue(db: Db, now: Instant) {

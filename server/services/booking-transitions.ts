@@ -6,6 +6,7 @@ import {
 } from '@venue-booking/core';
 
 import { type BookingRow, saveBookingState } from '../models/bookings';
+import { retireBookingNews } from '../models/notifications';
 import { staffOf } from '../models/users';
 import type { VenueRow } from '../models/venues';
 import { advance, asOf, type BookingChange } from './booking-state';
@@ -34,6 +35,14 @@ export async function announce(
 ): Promise<void> {
   const { id: bookingId, customerId, venueId, status } = booking;
   const staff = (await staffOf(context.db, { venueId })).map(({ id }) => id);
+  const concerned = [...new Set([customerId, ...staff])];
+  // What was said of its earlier states is no longer worth an alert, a badge or a text.
+  if (status !== 'pending')
+    await retireBookingNews(context.db, {
+      bookingId,
+      userIds: JSON.stringify(concerned),
+      now: context.now,
+    });
   if (notice) {
     const [audience, kind] = notice;
     await notify(context, audience === 'staff' ? staff : [customerId], {
@@ -46,7 +55,7 @@ export async function announce(
   }
   context.emit({
     name: 'bookingChanged',
-    to: [...new Set([customerId, ...staff])],
+    to: concerned,
     payload: { bookingId, status },
   });
 }

@@ -5,6 +5,7 @@ import {
   queueTicketExpiry,
 } from '@venue-booking/core';
 
+import { retireQueueNews } from '../models/notifications';
 import {
   endTicket,
   markCalled,
@@ -90,7 +91,11 @@ export async function changeLine(
   const gone = before.filter(({ id }) => !staying.has(id));
   for (const { id, expiresAt } of gone)
     await endTicket(db, id, expiresAt > now ? removedAs : 'left');
-  for (const ticket of newlyCalled(before, after)) await markCalled(db, ticket);
+  const called = newlyCalled(before, after);
+  for (const ticket of called) await markCalled(db, ticket);
+  // What these holders were last told no longer holds.
+  for (const { customerId: userId } of [...gone, ...called])
+    if (userId) await retireQueueNews(db, { venueId, userId, now });
 
   await tellHolders(context, venueId, before, after);
   return after;

@@ -40,6 +40,36 @@ describeApi('notifications', (start) => {
     });
   });
 
+  test('what events have overtaken no longer counts as unread', async () => {
+    const api = await start();
+    const venue = await api.venue({ acceptsQueue: true });
+    const [customer, other] = await api.users(2);
+    const unread = async (user) =>
+      (await user.get('/notifications', { unread: true })).body.items.map(
+        ({ kind, bookingId }) => [kind, bookingId],
+      );
+    const untouched = await pending(other, venue, '15:00');
+    const { id } = await confirmed(customer, venue, '17:00');
+    expect(await unread(venue.owner)).toEqual([['requested', untouched.id]]);
+
+    await venue.owner
+      .post(`/staff/bookings/${id}/cancel`, { reason: 'closed_then' })
+      .expect(200);
+    await venue.owner.post('/staff/queue/give').expect(201);
+    await customer.post(`/queue/${venue.id}/take`).expect(201);
+    const callNext = () =>
+      venue.owner.post('/staff/queue/call-next').expect(200);
+    await callNext();
+    await callNext();
+    expect(await unread(customer)).toEqual([
+      ['queue_called', null],
+      ['cancelled', id],
+    ]);
+
+    await callNext();
+    expect(await unread(customer)).toEqual([['cancelled', id]]);
+  });
+
   test('one reminder goes out three hours ahead, unless confirmed later or cancelled', async () => {
     const api = await start();
     const venue = await api.venue();

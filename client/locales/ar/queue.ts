@@ -19,6 +19,7 @@ export const queue = {
   ended: 'لم يعد الرقم %{number} في قائمة الانتظار.',
   take: 'خذ رقمًا',
   leave: 'مغادرة',
+  confirmLeave: 'نعم، أغادر',
   leaveTitle: 'مغادرة قائمة الانتظار؟',
   leaveWarning: 'ستفقد الرقم %{number}، وسيكون أي رقم جديد في آخر القائمة.',
   stay: 'الاحتفاظ برقمي',

@@ -16,6 +16,7 @@ export const queue = {
   ended: 'Number %{number} is no longer in the queue.',
   take: 'Take number',
   leave: 'Leave',
+  confirmLeave: 'Leave the queue',
   leaveTitle: 'Leave the queue?',
   leaveWarning:
     'You will lose number %{number}. A new number starts at the back.',

@@ -10,6 +10,28 @@ import { api } from './api';
 const queuePath = (venueId: string): string =>
   `/queue/${encodeURIComponent(venueId)}`;
 
+/** Shows the answer at once, so that the button just pressed is not offered again. */
+async function showPlace(
+  venueId: string,
+  {
+    dispatch,
+    queryFulfilled,
+  }: {
+    dispatch(action: unknown): unknown;
+    queryFulfilled: Promise<{ data: QueuePlace }>;
+  },
+): Promise<void> {
+  const answer = await queryFulfilled.catch(() => null);
+  if (!answer) return;
+  const mine = answer.data.status === 'left' ? null : answer.data;
+  dispatch(
+    queueApi.util.updateQueryData('queue', venueId, (queue) => ({
+      ...queue,
+      mine,
+    })),
+  );
+}
+
 export const queueApi = api.injectEndpoints({
   endpoints: (build) => ({
     queue: build.query<QueueState, string>({
@@ -26,6 +48,7 @@ export const queueApi = api.injectEndpoints({
         method: 'POST',
       }),
       invalidatesTags: ['Queue'],
+      onQueryStarted: showPlace,
     }),
     leaveQueue: build.mutation<QueuePlace, string>({
       query: (venueId) => ({
@@ -33,6 +56,7 @@ export const queueApi = api.injectEndpoints({
         method: 'POST',
       }),
       invalidatesTags: ['Queue'],
+      onQueryStarted: showPlace,
     }),
   }),
 });

@@ -30,7 +30,7 @@ export const alerts: Alerts = {
   async show({ id, title, body, destination }) {
     if (!document.hidden) return;
     shown.get(id)?.close();
-    const alert = new Notification(title, { body, dir: 'auto' });
+    const alert = new Notification(title, { body, dir: 'auto', tag: id });
     alert.onclick = () => {
       window.focus();
       tapListeners.forEach((listener) => listener(destination));

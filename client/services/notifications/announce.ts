@@ -1,8 +1,9 @@
-import { HOUR, type Notification } from '@venue-booking/core';
+import type { Notification } from '@venue-booking/core';
 
 import { currentTime } from '@/services/clock';
 import { alerts } from '@/services/device/alerts';
 import { tapFeedback } from '@/services/device/haptics';
+import { speak } from '@/services/device/speech';
 import type { RootState } from '@/services/store/reducer';
 import { selectUser } from '@/services/store/session';
 import { selectLanguage } from '@/services/store/settings';
@@ -17,9 +18,6 @@ import {
 import { reminderIdOf } from './reminders';
 import { detailOf, headlineOf } from './wording';
 
-/** By then, "your number is called" would only mislead. */
-const QUEUE_NEWS_LASTS = HOUR;
-
 export const selectInForeground = (state: RootState): boolean =>
   state.api.config.focused;
 
@@ -32,14 +30,15 @@ export function alertIdOf({
   return `${audience}:${bookingId ?? venueId}`;
 }
 
-function isStillNews(message: Notification, state: RootState): boolean {
-  const { kind, bookingId, start, createdAt } = message;
-  if (bookingId === null)
-    return currentTime() < Date.parse(createdAt) + QUEUE_NEWS_LASTS;
-  if (kind !== 'reminder' || start === null) return true;
+/** The server's reminder is for a device that has not given its own, and only before the visit. */
+function isSpentReminder(
+  { kind, bookingId, start }: Notification,
+  state: RootState,
+): boolean {
+  if (kind !== 'reminder' || !bookingId || !start) return false;
   return (
-    currentTime() < Date.parse(start) &&
-    !state.personal.alerts.remindedHere.includes(reminderIdOf(bookingId))
+    currentTime() >= Date.parse(start) ||
+    state.personal.alerts.remindedHere.includes(reminderIdOf(bookingId))
   );
 }
 
@@ -48,7 +47,7 @@ export async function announce(
   message: Notification,
   state: RootState,
 ): Promise<void> {
-  if (!selectUser(state)?.notificationsOn || !isStillNews(message, state))
+  if (!selectUser(state)?.notificationsOn || isSpentReminder(message, state))
     return;
 
   const language = selectLanguage(state);
@@ -64,7 +63,8 @@ export async function announce(
       inView && (view.screen === 'Queue' || message.kind === 'requested');
 
     tapFeedback('success');
-    if (!wouldCover)
+    if (wouldCover) speak(title);
+    else
       showToast('info', title, {
         detail: body,
         onPress: () => openDestination(destination),

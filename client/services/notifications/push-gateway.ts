@@ -20,6 +20,9 @@ const LOCAL_TOKEN = 'local';
 /** Answers come sooner, on the hub's hint. This finds what the hub does not announce. */
 const POLL_INTERVAL = 30 * SECOND;
 
+/** The older part of a backlog is left to the badge and the list. */
+const MOST_AT_ONCE = 5;
+
 /** Polls the server's unread notifications while the app is in the foreground. */
 export function localPushGateway(store: AppStore): PushGateway {
   return {
@@ -42,7 +45,8 @@ export function localPushGateway(store: AppStore): PushGateway {
 
         // A read one never comes again, so only the unread need remembering.
         store.dispatch(notificationsDelivered(unread.map(({ id }) => id)));
-        fresh.reverse().forEach((message) => handler(message));
+        for (const message of fresh.slice(0, MOST_AT_ONCE).reverse())
+          handler(message);
       });
 
       const polling = store.dispatch(

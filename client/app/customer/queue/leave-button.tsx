@@ -38,7 +38,7 @@ export function LeaveButton({
         <ConfirmDialog
           title={t('queue.leaveTitle')}
           message={t('queue.leaveWarning', { number })}
-          confirmLabel={t('queue.leave')}
+          confirmLabel={t('queue.confirmLeave')}
           keepLabel={t('queue.stay')}
           busy={isLoading}
           onConfirm={handleConfirm}

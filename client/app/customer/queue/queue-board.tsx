@@ -40,15 +40,19 @@ export function QueueBoard({ queue }: { queue: QueueState }): ReactElement {
   if (mine && mine !== lastHeld) setLastHeld(mine);
 
   function advice(): string {
-    if (mine)
-      return t(mine.status === 'called' ? 'queue.goToDesk' : 'queue.keepOpen');
-    if (lastHeld) return t('queue.ended', { number: lastHeld.number });
-    return open ? t('queue.invitation') : t('errors.queue_closed');
+    if (!mine) return t(open ? 'queue.invitation' : 'errors.queue_closed');
+    return t(mine.status === 'called' ? 'queue.goToDesk' : 'queue.keepOpen');
   }
 
   return (
     <Stack gap="lg">
       {mine && <MyNumber place={mine} nowServing={nowServing} />}
+      {!mine && lastHeld && (
+        <Notice
+          tone="blue"
+          message={t('queue.ended', { number: lastHeld.number })}
+        />
+      )}
       <Row wrap gap="md" align="stretch">
         <Figure label={t('queue.nowServing')} value={nowServing} />
         <Figure label={t('queue.waiting')} value={waiting} />
