@@ -6,13 +6,7 @@ import { AccessibilityInfo, AppState, Linking, Platform } from 'react-native';
 import { onDeviceClock } from '@/services/clock';
 import { navigationRef } from '@/services/navigation';
 
-import {
-  coldStart,
-  launch,
-  meanwhile,
-  riyadh,
-  standIn,
-} from './support/launch';
+import { coldStart, launch, riyadh, standIn } from './support/launch';
 import { notificationCentre as phone } from './support/notification-centre';
 
 const ACCEPTED = 'Your request was accepted';
@@ -30,7 +24,7 @@ beforeEach(async () => {
 });
 
 const answer = (action, body?) =>
-  meanwhile(() => staff.post(`/staff/bookings/${booking.id}/${action}`, body));
+  staff.post(`/staff/bookings/${booking.id}/${action}`, body);
 const bookingsTab = (unread) =>
   screen.findByRole('tab', {
     name: unread ? `Bookings, ${unread} new` : 'Bookings',
@@ -91,9 +85,7 @@ describe('an answer', () => {
     await launch('/profile', { as: noura });
     await answer('propose', { start: riyadh('2027-01-07 12:00') });
     await bookingsTab(1);
-    await stored(
-      (await meanwhile(() => noura.get('/notifications'))).items[0].id,
-    );
+    await stored((await noura.get('/notifications')).items[0].id);
 
     await coldStart('/profile');
     await bookingsTab(1);
@@ -116,7 +108,7 @@ describe('an answer', () => {
       expect(phone.presented).toMatchObject([{ shouldShowBanner: true }]),
     );
     expect(screen.queryByText(ACCEPTED)).toBeNull();
-    expect((await meanwhile(() => noura.get('/notifications'))).unread).toBe(1);
+    expect((await noura.get('/notifications')).unread).toBe(1);
 
     await waitFor(() => expect(phone.badge).toBe(1));
     setAppState('active');
@@ -198,7 +190,7 @@ describe('permission', () => {
     await waitFor(() => expect(phone.prompts).toBe(1));
 
     await screen.findByText('Your number');
-    await meanwhile(() => noura.post(`/queue/${venue.id}/leave`));
+    await noura.post(`/queue/${venue.id}/leave`);
     setAppState('active');
     await press('Take number');
     await screen.findByText('Your number');
@@ -241,8 +233,8 @@ describe('the reminder', () => {
     });
     await stored(reminder.identifier);
 
-    await meanwhile(() => phone.present(reminder));
-    await meanwhile(() => standIn.setClock(new Date(due()).toISOString()));
+    await phone.present(reminder);
+    await standIn.setClock(new Date(due()).toISOString());
     await coldStart('/profile');
     await bookingsTab(2);
     expect(screen.queryByText(REMINDER)).toBeNull();

@@ -3,14 +3,14 @@ import { SECOND } from '@venue-booking/core';
 
 import { retryDelay } from '@/services/live/hub';
 
-import { launch, meanwhile, setOnline, standIn } from './support/launch';
+import { launch, setOnline, standIn } from './support/launch';
 
 const press = async (name) =>
   fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a number is taken, called and served, and the screen follows each step', async () => {
   const { venue, staff } = await standIn.registerVenue({ acceptsQueue: true });
-  const callNext = () => meanwhile(() => staff.post('/staff/queue/call-next'));
+  const callNext = () => staff.post('/staff/queue/call-next');
   await staff.post('/staff/queue/give');
   await launch(`/venues/${venue.id}/queue`, { as: await standIn.signIn() });
 
@@ -37,7 +37,7 @@ test('a held number shows in My bookings, and can be given up', async () => {
   await press('Leave');
   await press('Leave the queue');
   await screen.findByRole('button', { name: 'Take number' });
-  expect(await meanwhile(() => noura.get('/me/queue'))).toEqual({ items: [] });
+  expect(await noura.get('/me/queue')).toEqual({ items: [] });
 });
 
 test('the wait before trying the hub again doubles up to half a minute, and is spread out', () => {

@@ -43,6 +43,7 @@ describeApi('notifications', (start) => {
   test('what events have overtaken no longer counts as unread', async () => {
     const api = await start();
     const venue = await api.venue({ acceptsQueue: true });
+    api.setClock(riyadh('12:00'));
     const [customer, other] = await api.users(2);
     const unread = async (user) =>
       (await user.get('/notifications', { unread: true })).body.items.map(

@@ -24,6 +24,12 @@ globalThis.fetch = (...args) => {
   );
 };
 
+// The server's answers and the hub's events come when they come, between a test's steps too,
+// so React is told not to expect every update inside act().
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 beforeEach(async () => {
   notificationCentre.reset();
   await AsyncStorage.clear();

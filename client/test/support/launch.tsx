@@ -43,12 +43,6 @@ export async function launch(
   await coldStart(path);
 }
 
-/** Does something, such as a call to the server, while the app goes on working. */
-export function meanwhile(work) {
-  const done = work();
-  return waitFor(() => done);
-}
-
 export function setOnline(isInternetReachable) {
   const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
   act(() => listener({ isInternetReachable }));
