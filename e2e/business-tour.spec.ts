@@ -33,7 +33,7 @@ for (const locale of LOCALES) {
     await button(page, /Add shift: Sunday|إضافة فترة: الأحد/).click();
     await next(page);
     await inspect(page, 'business-hours');
-    await button(page, /remove shift 2|حذف الفترة 2/).click();
+    await button(page, /remove shift 2|حذف الفترة ٢/).click();
     await button(page, /Set Ramadan hours|تحديد ساعات رمضان/).click();
     await inspect(page, 'business-ramadan');
     await button(page, /^(Save|حفظ)$/).click();
