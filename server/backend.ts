@@ -10,6 +10,7 @@ import { migrate } from './models/migrations';
 import { VenueIndex } from './models/venue-index';
 import type { Runtime } from './services/context';
 import { createRateLimit } from './services/rate-limit';
+import { cardOf } from './services/venue-card';
 
 const WEB_BUILD = fileURLToPath(new URL('../dist/web', import.meta.url));
 
@@ -32,7 +33,7 @@ export async function createBackend(
   const runtime: Runtime = {
     ...parts,
     events: new EventBus(log),
-    venueIndex: new VenueIndex(database.db),
+    venueIndex: new VenueIndex(database.db, cardOf),
   };
   const rateLimit = createRateLimit(parts.settings.RATE_LIMIT_PER_MINUTE);
   const app = createApp(

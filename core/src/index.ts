@@ -15,6 +15,7 @@ export * from './cities';
 export * from './geo';
 export * from './limits';
 export * from './money';
+export * from './remembered';
 export * from './queue';
 export * from './text/bidi';
 export * from './text/characters';

@@ -67,7 +67,11 @@ export function dispatch(
       const answer = await route.handle({ ...context, user }, input);
       if (route.produces)
         return sendFile(response, route.produces, answer as Buffer);
-      return sendJson(response, status, JSON.stringify(answer));
+      return sendJson(
+        response,
+        status,
+        Buffer.isBuffer(answer) ? answer : JSON.stringify(answer),
+      );
     }
 
     const key = readIdempotencyKey(request);

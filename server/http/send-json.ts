@@ -4,7 +4,7 @@ import type { ServerResponse } from 'node:http';
 export function sendJson(
   response: ServerResponse,
   status: number,
-  json: string,
+  json: string | Buffer,
 ): void {
   response.statusCode = status;
   response.setHeader('Cache-Control', 'no-store');

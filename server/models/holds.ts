@@ -7,7 +7,8 @@ import {
 } from '@venue-booking/core';
 import { type Expression, sql, type SqlBool } from 'kysely';
 
-import { isAmong, statement } from './statement';
+import { isAmong } from './dialect-sql';
+import { statement } from './statement';
 
 type Moment = Instant | Expression<unknown>;
 

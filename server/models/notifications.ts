@@ -1,7 +1,8 @@
 import type { Instant } from '@venue-booking/core';
 
 import { isPast, type PageRequest } from './keyset';
-import { isAmong, rowStatement, statement } from './statement';
+import { isAmong } from './dialect-sql';
+import { rowStatement, statement } from './statement';
 import type { Db, Row } from './tables';
 
 export type NotificationRow = Row<'notifications'>;

@@ -4,12 +4,16 @@ import type { Db, Row } from './tables';
 export type PhotoSize = 'card' | 'detail';
 
 /** Oldest first; the first is the venue's cover. */
-export const photoIdsOf = statement((db, { venueId }: { venueId: string }) =>
-  db
+export function selectPhotoIds(db: Db, venueId: string) {
+  return db
     .selectFrom('photos')
     .select('id')
     .where('venueId', '=', venueId)
-    .orderBy('id'),
+    .orderBy('id');
+}
+
+export const photoIdsOf = statement((db, { venueId }: { venueId: string }) =>
+  selectPhotoIds(db, venueId),
 );
 
 export async function findPhoto(

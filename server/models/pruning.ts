@@ -11,15 +11,26 @@ const AGE_COLUMNS = {
   notifications: 'createdAt',
 } as const;
 
+const BATCH = 1000;
+
 export type PrunedTable = keyof typeof AGE_COLUMNS;
 
-export async function deleteUpTo(
+/** Deletes a batch of the oldest rows up to the cutoff, and says whether more may be left. */
+export async function deleteOldest(
   db: Db,
   table: PrunedTable,
   cutoff: Instant,
-): Promise<void> {
-  await db
+): Promise<boolean> {
+  const age = AGE_COLUMNS[table];
+  const oldest = db
+    .selectFrom(table)
+    .select(age)
+    .where(age, '<=', cutoff)
+    .orderBy(age)
+    .limit(sql.lit(BATCH));
+  const { numDeletedRows } = await db
     .deleteFrom(table)
-    .where(sql.ref(AGE_COLUMNS[table]), '<=', cutoff)
-    .execute();
+    .where(age, 'in', oldest)
+    .executeTakeFirst();
+  return numDeletedRows >= BATCH;
 }

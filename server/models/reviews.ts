@@ -3,17 +3,21 @@ import { statement } from './statement';
 import type { Db, Row } from './tables';
 
 /** Newest first. */
+export function selectReviews(db: Db, venueId: string) {
+  return db
+    .selectFrom('reviews')
+    .innerJoin('users', 'users.id', 'reviews.customerId')
+    .select(['reviews.id', 'stars', 'text', 'reviews.createdAt'])
+    .select(['displayName', 'deletedAt'])
+    .where('reviews.venueId', '=', venueId)
+    .orderBy('reviews.createdAt', 'desc')
+    .orderBy('reviews.id', 'desc');
+}
+
 export const reviewsOf = statement(
   (db, params: PageRequest & { venueId: string }) =>
-    db
-      .selectFrom('reviews')
-      .innerJoin('users', 'users.id', 'reviews.customerId')
-      .select(['reviews.id', 'stars', 'text', 'reviews.createdAt'])
-      .select(['displayName', 'deletedAt'])
-      .where('reviews.venueId', '=', params.venueId)
+    selectReviews(db, params.venueId)
       .where(isPast(['reviews.createdAt', 'reviews.id'], 'desc', params))
-      .orderBy('reviews.createdAt', 'desc')
-      .orderBy('reviews.id', 'desc')
       .limit(params.limit),
 );
 

@@ -6,13 +6,18 @@ import type { Db, Row, Tables } from './tables';
 export type ServiceRow = Row<'services'>;
 
 /** Those on offer, in the order in which they were added. */
-export const servicesOf = statement((db, { venueId }: { venueId: string }) =>
-  db
+export function selectServices(db: Db, venueId: string) {
+  return db
     .selectFrom('services')
-    .selectAll()
+    .select(['id', 'venueId', 'nameAr', 'nameEn', 'priceMinor', 'currency'])
+    .select(['durationMin', 'capacityPerSlot', 'retired'])
     .where('venueId', '=', venueId)
     .where('retired', '=', 0)
-    .orderBy('id'),
+    .orderBy('id');
+}
+
+export const servicesOf = statement((db, { venueId }: { venueId: string }) =>
+  selectServices(db, venueId),
 );
 
 export async function insertServices(

@@ -1,6 +1,7 @@
 import type { Instant } from '@venue-booking/core';
 
-import { isAmong, rowStatement, statement } from './statement';
+import { isAmong } from './dialect-sql';
+import { rowStatement, statement } from './statement';
 import type { Db, Row } from './tables';
 import type { UserRow } from './users';
 

@@ -16,6 +16,7 @@ import {
   DatabaseUnavailable,
   PREPARED_STATEMENTS,
 } from './database';
+import { groupCommit } from './group-commit';
 import type { Tables } from './tables';
 
 class WriteLockingDriver extends SqliteDriver {
@@ -33,12 +34,37 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
+/** better-sqlite3 gives arrays in half the time that it takes to give objects. */
+function prepare(file: Sqlite.Database, sql: string): SqliteStatement {
+  const statement = file.prepare<unknown[], unknown[]>(sql);
+  if (!statement.reader) return statement;
+
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values: unknown[]): object {
+    const row: Record<string, unknown> = { ...blank };
+    names.forEach((name, column) => (row[name] = values[column]));
+    return row;
+  }
+  return {
+    reader: true,
+    all: (parameters) => statement.all(parameters).map(toRow),
+    run: (parameters) => statement.run(parameters),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
+  };
+}
+
 function withStatementCache(file: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, SqliteStatement>();
   return {
     close: () => file.close(),
     prepare(sql) {
-      const statement = statements.get(sql) ?? file.prepare(sql);
+      const statement = statements.get(sql) ?? prepare(file, sql);
       if (statements.size < PREPARED_STATEMENTS) statements.set(sql, statement);
       return statement;
     },
@@ -73,6 +99,8 @@ export function openSqlite(path: string): Database {
   file.pragma('synchronous = FULL');
   // Otherwise a deleted account would stay readable in the file's free space.
   file.pragma('secure_delete = ON');
+  // Savepoints would otherwise keep their journals in temporary files.
+  file.pragma('temp_store = MEMORY');
 
   const db = new Kysely<Tables>({
     dialect: {
@@ -83,10 +111,11 @@ export function openSqlite(path: string): Database {
       createIntrospector: (kysely) => new SqliteIntrospector(kysely),
     },
   });
+  const transaction = groupCommit(db);
   return {
     dialect: 'sqlite',
     db,
-    transaction: (work) => db.transaction().execute(work).catch(classify),
+    transaction: (work) => transaction(work).catch(classify),
     close: () => db.destroy(),
   };
 }

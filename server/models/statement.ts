@@ -1,11 +1,4 @@
-import {
-  type Compilable,
-  type CompiledQuery,
-  type Expression,
-  sql,
-  type SqlBool,
-  SqliteAdapter,
-} from 'kysely';
+import type { Compilable, CompiledQuery } from 'kysely';
 
 import type { Db } from './tables';
 
@@ -44,15 +37,4 @@ export function rowStatement<Params extends object, Result>(
 ): (db: Db, params: Params) => Promise<Result | undefined> {
   const run = statement(build);
   return async (db, params) => (await run(db, params))[0];
-}
-
-/** `column in (...)` for a `statement`, whose text cannot grow with the list: it takes the list as JSON. */
-export function isAmong(
-  db: Db,
-  column: string,
-  jsonList: string,
-): Expression<SqlBool> {
-  return db.getExecutor().adapter instanceof SqliteAdapter
-    ? sql`${sql.ref(column)} in (select value from json_each(${jsonList}))`
-    : sql`${sql.ref(column)} = any(array(select json_array_elements_text(${jsonList})))`;
 }

@@ -1,4 +1,4 @@
-import { type Schedule, searchText } from '@venue-booking/core';
+import { remembered, type Schedule, searchText } from '@venue-booking/core';
 import type { Insertable, Updateable } from 'kysely';
 
 import { advanceCounter } from './counters';
@@ -16,13 +16,17 @@ export function isActive(
   return !venue.paused && !venue.suspended && !venue.closed;
 }
 
+// Many venues keep the same hours in the same zone, and share one copy of each.
+const parseHours = remembered(10_000, JSON.parse);
+const sharedZone = remembered(1000, (name: string) => name);
+
 export function scheduleOf(
   venue: Pick<VenueRow, 'timeZone' | 'hours' | 'specialHours'>,
 ): Schedule {
   return {
-    timeZone: venue.timeZone,
-    hours: JSON.parse(venue.hours),
-    specialHours: JSON.parse(venue.specialHours),
+    timeZone: sharedZone(venue.timeZone),
+    hours: parseHours(venue.hours),
+    specialHours: parseHours(venue.specialHours),
   };
 }
 

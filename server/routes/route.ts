@@ -69,6 +69,7 @@ export interface Route extends Definition<
 > {
   method: Method;
   path: string;
+  /** Gives the answer, or a Buffer where a read has already written it as JSON. */
   handle(
     context: Context & AsVisitor,
     input: Input<unknown, unknown, unknown, unknown>,

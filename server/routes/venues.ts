@@ -6,7 +6,8 @@ import {
 } from '@venue-booking/core/schemas';
 
 import { listDays, listNextSlots, listSlots } from '../services/availability';
-import { getVenue, listReviews, listVenues } from '../services/venues';
+import { listVenues } from '../services/venue-list';
+import { getVenue, listReviews } from '../services/venues';
 import { route } from './route';
 
 export const venueRoutes = [

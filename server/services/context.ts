@@ -8,6 +8,7 @@ import type { UserRow } from '../models/users';
 import type { VenueIndex } from '../models/venue-index';
 import type { Settings } from '../settings';
 import type { SmsSender } from './sms';
+import type { VenueCard } from './venue-card';
 
 /** What a running server is made of. */
 export interface Runtime {
@@ -17,7 +18,7 @@ export interface Runtime {
   sendSms: SmsSender;
   log: Logger;
   events: EventBus;
-  venueIndex: VenueIndex;
+  venueIndex: VenueIndex<VenueCard>;
 }
 
 /** What every service is given first. */

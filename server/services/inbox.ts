@@ -58,8 +58,9 @@ export async function listVenueBookings(
     : undefined;
 
   const [either, or = either] = statuses ?? [];
+  const isInbox = orderBy === 'expiresAt' && !startsWithin;
   const rows =
-    orderBy === 'expiresAt' && !startsWithin && either && or
+    isInbox && either && or
       ? await awaitingBookings(db, { ...scope, ...page, either, or })
       : await filteredBookings(
           db,
@@ -68,10 +69,14 @@ export async function listVenueBookings(
         );
 
   const { items, nextCursor } = pageOf(rows, query, (row) => row[orderBy] ?? 0);
+  const hasAllPending =
+    isInbox && statuses?.includes('pending') && !query.cursor && !nextCursor;
   return {
     items: await staffBookingViews(context, venue, items),
     nextCursor,
-    pending: found(await countPending(db, scope)).pending,
+    pending: hasAllPending
+      ? items.filter(({ status }) => status === 'pending').length
+      : found(await countPending(db, scope)).pending,
   };
 }
 

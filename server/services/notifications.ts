@@ -50,6 +50,7 @@ export async function listNotifications(
     ...pageRequest(query, 'desc'),
   });
   const { items, nextCursor } = pageOf(rows, query, (row) => row.createdAt);
+  const hasAllUnread = query.unread && !query.cursor && !nextCursor;
   return {
     items: items.map((row) => ({
       id: row.id,
@@ -66,7 +67,9 @@ export async function listNotifications(
       readAt: isoOrNull(row.readAt),
     })),
     nextCursor,
-    unread: found(await countUnread(db, { userId })).unread,
+    unread: hasAllUnread
+      ? items.length
+      : found(await countUnread(db, { userId })).unread,
   };
 }
 

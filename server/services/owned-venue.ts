@@ -18,7 +18,7 @@ async function ownedVenueView(
   venue: VenueRow,
 ): Promise<OwnedVenue> {
   return {
-    ...(await describeVenue(context, venue)),
+    ...(await describeVenue(context, venue.id)),
     paused: venue.paused === 1,
     suspended: venue.suspended === 1,
   };

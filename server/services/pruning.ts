@@ -1,6 +1,6 @@
 import { DAY } from '@venue-booking/core';
 
-import { deleteUpTo, type PrunedTable } from '../models/pruning';
+import { deleteOldest, type PrunedTable } from '../models/pruning';
 import type { Runtime } from './context';
 import { SESSION_LIFETIME } from './sessions';
 import { KEY_LIFETIME } from './user-write';
@@ -13,7 +13,10 @@ const KEPT_FOR: [PrunedTable, number][] = [
   ['notifications', 90 * DAY],
 ];
 
-export async function prune({ database, clock }: Runtime): Promise<void> {
+export async function prune({ database, clock }: Runtime): Promise<boolean> {
+  let isUnfinished = false;
   for (const [table, age] of KEPT_FOR)
-    await deleteUpTo(database.db, table, clock() - age);
+    if (await deleteOldest(database.db, table, clock() - age))
+      isUnfinished = true;
+  return isUnfinished;
 }

@@ -44,5 +44,6 @@ export async function registerVenue(
     services.map((service) => serviceRow(venueId, service)),
   );
   await updateUser(db, user.id, { venueId, isOwner: 1, staffSince: now });
-  return describeVenue(context, await republishVenue(db, venueId));
+  await republishVenue(db, venueId);
+  return describeVenue(context, venueId);
 }

@@ -1,18 +1,15 @@
 import {
   firstName,
-  type Instant,
-  openStateAt,
   type Photo,
   type Review,
   type Service,
   type VenueRef,
-  type VenueSummary,
 } from '@venue-booking/core';
 
 import type { ReviewRow } from '../models/reviews';
 import type { ServiceRow } from '../models/services';
-import { isActive, scheduleOf, type VenueRow } from '../models/venues';
-import { iso, isoOrNull } from './iso';
+import { isActive, type VenueRow } from '../models/venues';
+import { iso } from './iso';
 
 export function photoView(id: string): Photo {
   return {
@@ -58,22 +55,6 @@ export function venueListing(venue: VenueRow) {
     acceptsQueue: venue.acceptsQueue === 1,
     active: isActive(venue),
     sample: venue.sample === 1,
-  });
-}
-
-export function venueSummary(
-  venue: VenueRow,
-  distanceM: number | null,
-  now: Instant,
-): VenueSummary {
-  const { fromPriceMinor: priceMinor, fromCurrency: currency } = venue;
-  const { open, changesAt } = openStateAt(scheduleOf(venue), now);
-  return Object.assign(venueListing(venue), {
-    distanceM,
-    fromPrice:
-      priceMinor !== null && currency ? { priceMinor, currency } : null,
-    open,
-    openChangesAt: isoOrNull(changesAt),
   });
 }
 

@@ -1,17 +1,7 @@
-import {
-  centreOf,
-  type Page,
-  type Review,
-  searchWords,
-  type Venue,
-  type VenueSummary,
-} from '@venue-booking/core';
-import type { venuesQuery } from '@venue-booking/core/schemas';
-import type { InferOutput } from 'valibot';
+import type { Page, Review, Venue } from '@venue-booking/core';
 
-import { photoIdsOf } from '../models/photos';
 import { reviewsOf } from '../models/reviews';
-import { servicesOf } from '../models/services';
+import { findVenuePage } from '../models/venue-page';
 import {
   findVenue,
   isActive,
@@ -27,13 +17,7 @@ import {
   reviewView,
   serviceView,
   venueListing,
-  venueSummary,
 } from './venue-views';
-
-const NEWEST_REVIEWS = 5;
-
-/** Where a list starts from when its query names neither a position nor an area. */
-const RIYADH = { lat: 24.7136, lng: 46.6753 };
 
 /** To customers, a venue that is paused, suspended or closed does not exist. */
 export function active<Row extends Parameters<typeof isActive>[0]>(
@@ -43,38 +27,14 @@ export function active<Row extends Parameters<typeof isActive>[0]>(
   return venue;
 }
 
-export async function listVenues(
-  { runtime, now }: Context,
-  query: InferOutput<typeof venuesQuery>,
-): Promise<Page<VenueSummary>> {
-  const { lat, lng, category, bbox: bounds, q } = query;
-  const position = lat === undefined || lng === undefined ? null : { lat, lng };
-  const origin = position ?? (bounds ? centreOf(bounds) : RIYADH);
-  const matches = await runtime.venueIndex.search(
-    { origin, category, bounds, words: searchWords(q ?? '') },
-    pageRequest(query, 'asc'),
-  );
-  const { items, nextCursor } = pageOf(matches, query, ({ key }) => key);
-  return {
-    items: items.map(({ venue, key }) =>
-      venueSummary(venue, position && key, now),
-    ),
-    nextCursor,
-  };
-}
-
 /** The whole of a venue, active or not. */
 export async function describeVenue(
   { db }: Context,
-  venue: VenueRow,
+  id: string,
 ): Promise<Venue> {
-  const venueId = venue.id;
-  const photos = await photoIdsOf(db, { venueId });
-  const services = await servicesOf(db, { venueId });
-  const reviews = await reviewsOf(db, {
-    venueId,
-    ...pageRequest({ limit: NEWEST_REVIEWS - 1 }, 'desc'),
-  });
+  const { venue, photos, services, reviews } = found(
+    await findVenuePage(db, id),
+  );
   return Object.assign(venueListing(venue), scheduleOf(venue), {
     maxConcurrent: venue.maxConcurrent,
     photos: photos.map(({ id }) => photoView(id)),
@@ -84,13 +44,13 @@ export async function describeVenue(
 }
 
 export async function getVenue(context: Context, id: string): Promise<Venue> {
-  return describeVenue(context, active(await findVenue(context.db, { id })));
+  const venue = await describeVenue(context, id);
+  if (!venue.active) throw new Refusal('not_found');
+  return venue;
 }
 
-export async function getStaffVenue(
-  context: Context & AsStaff,
-): Promise<Venue> {
-  return describeVenue(context, await workplace(context));
+export function getStaffVenue(context: Context & AsStaff): Promise<Venue> {
+  return describeVenue(context, context.user.venueId);
 }
 
 export async function listReviews(

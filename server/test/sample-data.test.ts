@@ -16,7 +16,8 @@ async function signIn(api: Api, phone: string) {
 }
 
 async function allVenues(api: Api) {
-  return (await api.guest.get('/venues', { limit: 100 })).body.items;
+  const { items } = (await api.guest.get('/venues', { limit: 100 })).body;
+  return items.sort((a, b) => a.id.localeCompare(b.id));
 }
 
 test('every sample venue is one that an owner could have registered, with a picture and staff', async () => {

@@ -1,11 +1,13 @@
 import moment from 'moment';
 import hijriMoment from 'moment-hijri';
 
+import { remembered } from '../remembered';
 import {
   dateFromParts,
   type DateParts,
   type LocalDate,
   partsOfDate,
+  REMEMBERED_DATES,
 } from './local-date';
 
 // Importing moment-hijri switches moment to Arabic digits for everyone.
@@ -35,19 +37,15 @@ export const RAMADAN = 9;
 const SHAWWAL = 10;
 const DHU_AL_HIJJAH = 12;
 
-// Each look-up scans the table, and the supported dates bound this map's size.
-const converted = new Map<LocalDate, Readonly<DateParts>>();
-
-export function toHijri(date: LocalDate): Readonly<DateParts> {
-  let hijri = converted.get(date);
-  if (!hijri) {
+// Each look-up scans the table.
+export const toHijri = remembered(
+  REMEMBERED_DATES,
+  (date: LocalDate): Readonly<DateParts> => {
     const { year, month, day } = partsOfDate(date);
     const { hy, hm, hd } = ummAlQura.toHijri(year, month - 1, day);
-    hijri = { year: hy, month: hm + 1, day: hd };
-    converted.set(date, hijri);
-  }
-  return hijri;
-}
+    return { year: hy, month: hm + 1, day: hd };
+  },
+);
 
 export function fromHijri({ year, month, day }: DateParts): LocalDate {
   const { gy, gm, gd } = ummAlQura.toGregorian(year, month - 1, day);

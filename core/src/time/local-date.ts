@@ -1,3 +1,4 @@
+import { remembered } from '../remembered';
 import { DAY } from './spans';
 
 /** A Gregorian date with no zone, as `YYYY-MM-DD`. These sort as strings. */
@@ -28,20 +29,29 @@ export function partsOfDate(date: LocalDate): DateParts {
   };
 }
 
-/** Days since 1970-01-01. */
-export function dayNumberOf(date: LocalDate): number {
-  const { year, month, day } = partsOfDate(date);
-  return Date.UTC(year, month - 1, day) / DAY;
-}
+/** A list of venues or of slots converts the same few dates hundreds of times. */
+export const REMEMBERED_DATES = 2000;
 
-export function dateOfDayNumber(dayNumber: number): LocalDate {
-  const utc = new Date(dayNumber * DAY);
-  return dateFromParts({
-    year: utc.getUTCFullYear(),
-    month: utc.getUTCMonth() + 1,
-    day: utc.getUTCDate(),
-  });
-}
+/** Days since 1970-01-01. */
+export const dayNumberOf = remembered(
+  REMEMBERED_DATES,
+  (date: LocalDate): number => {
+    const { year, month, day } = partsOfDate(date);
+    return Date.UTC(year, month - 1, day) / DAY;
+  },
+);
+
+export const dateOfDayNumber = remembered(
+  REMEMBERED_DATES,
+  (dayNumber: number): LocalDate => {
+    const utc = new Date(dayNumber * DAY);
+    return dateFromParts({
+      year: utc.getUTCFullYear(),
+      month: utc.getUTCMonth() + 1,
+      day: utc.getUTCDate(),
+    });
+  },
+);
 
 export function isRealDate(text: string): boolean {
   return (
@@ -72,9 +82,9 @@ export function weekdayOf(date: LocalDate): number {
   return (dayNumberOf(date) + THURSDAY) % 7;
 }
 
-export function minutesOf(time: ClockTime): number {
+export const minutesOf = remembered(24 * 60, (time: ClockTime): number => {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
-}
+});
 
 export function clockTimeOf(minuteOfDay: number): ClockTime {
   return `${twoDigits(Math.floor(minuteOfDay / 60))}:${twoDigits(minuteOfDay % 60)}`;

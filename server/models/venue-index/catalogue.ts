@@ -14,6 +14,10 @@ import { WordIndex } from './word-index';
 
 export interface Listed extends Position {
   id: string;
+}
+
+/** What a venue is found by, besides its place. */
+interface Terms {
   category: Category;
   searchText: string;
 }
@@ -50,24 +54,23 @@ export class Catalogue<Venue extends Listed> {
   readonly #byPlace = new PlaceTree((slot) => this.#at(slot));
 
   /** Adds the venue, or replaces what was known of it. */
-  list(venue: Venue): void {
+  list(venue: Venue, { category, searchText }: Terms): void {
     this.unlist(venue.id);
     const slot = this.#slotById.get(venue.id) ?? this.#venues.length;
     this.#slotById.set(venue.id, slot);
     this.#venues[slot] = venue;
     this.#listed.add(slot);
-    this.#inCategory(venue.category).add(slot);
-    this.#byWord.add(slot, venue.searchText);
+    this.#inCategory(category).add(slot);
+    this.#byWord.add(slot, searchText);
     this.#byPlace.add(slot);
   }
 
   unlist(id: string): void {
     const slot = this.#slotById.get(id);
     if (slot === undefined || !this.#listed.has(slot)) return;
-    const { category, searchText } = this.#at(slot);
     this.#listed.remove(slot);
-    this.#inCategory(category).remove(slot);
-    this.#byWord.remove(slot, searchText);
+    for (const slots of this.#byCategory.values()) slots.remove(slot);
+    this.#byWord.remove(slot);
     this.#byPlace.remove(slot);
   }
 

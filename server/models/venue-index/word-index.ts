@@ -12,12 +12,6 @@ interface Word {
   slots: number[];
 }
 
-function gramsOf(word: string, length: number): string[] {
-  return Array.from({ length: word.length - length + 1 }, (_, from) =>
-    word.slice(from, from + length),
-  );
-}
-
 /** Which slots' texts contain a fragment of a word. A text is distinct words with spaces between. */
 export class WordIndex {
   readonly #words = new Map<string, Word>();
@@ -26,23 +20,26 @@ export class WordIndex {
   readonly #common = new Map<string, TypedFastBitSet>();
 
   add(slot: number, text: string): void {
-    for (const word of text.split(' ')) this.#word(word).slots.push(slot);
+    for (const word of text.split(' '))
+      if (!this.#words.get(word)?.slots.push(slot))
+        this.#learn({ text: word, slots: [slot] });
     for (const [fragment, slots] of this.#common)
       if (text.includes(fragment)) slots.add(slot);
   }
 
-  remove(slot: number, text: string): void {
-    for (const word of text.split(' ')) {
-      const { slots } = this.#word(word);
-      slots.splice(slots.lastIndexOf(slot), 1);
+  /** Reads the whole index, which takes milliseconds: venues change too seldom to keep each one's words for this. */
+  remove(slot: number): void {
+    for (const { slots } of this.#words.values()) {
+      const place = slots.indexOf(slot);
+      if (place >= 0) slots.splice(place, 1);
     }
     for (const slots of this.#common.values()) slots.remove(slot);
   }
 
   /** The caller must not change the set. */
   holding(fragment: string): TypedFastBitSet {
-    const remembered = this.#common.get(fragment);
-    if (remembered) return remembered;
+    const known = this.#common.get(fragment);
+    if (known) return known;
 
     const holders = new TypedFastBitSet();
     let count = 0;
@@ -60,24 +57,25 @@ export class WordIndex {
 
   /** The words that share the fragment's rarest gram. */
   #candidatesFor(fragment: string): Word[] {
-    return gramsOf(fragment, Math.min(GRAM, fragment.length))
-      .map((gram) => this.#byGram.get(gram) ?? [])
-      .reduce((fewest, words) =>
-        words.length < fewest.length ? words : fewest,
-      );
+    const length = Math.min(GRAM, fragment.length);
+    return Array.from(
+      { length: fragment.length - length + 1 },
+      (_, from) => this.#byGram.get(fragment.slice(from, from + length)) ?? [],
+    ).reduce((fewest, words) =>
+      words.length < fewest.length ? words : fewest,
+    );
   }
 
-  #word(text: string): Word {
-    let word = this.#words.get(text);
-    if (word) return word;
-
-    word = { text, slots: [] };
+  #learn(word: Word): void {
+    const { text } = word;
     this.#words.set(text, word);
-    for (let length = 1; length <= GRAM; length++) {
-      for (const gram of new Set(gramsOf(text, length))) {
-        if (!this.#byGram.get(gram)?.push(word)) this.#byGram.set(gram, [word]);
+    for (let from = 0; from < text.length; from++) {
+      for (let to = from + 1; to <= Math.min(from + GRAM, text.length); to++) {
+        const gram = text.slice(from, to);
+        const words = this.#byGram.get(gram);
+        if (!words) this.#byGram.set(gram, [word]);
+        else if (words.at(-1) !== word) words.push(word);
       }
     }
-    return word;
   }
 }

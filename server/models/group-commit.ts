@@ -1,0 +1,52 @@
+import { setImmediate as endOfTurn } from 'node:timers/promises';
+
+import { CompiledQuery } from 'kysely';
+
+import type { Database } from './database';
+import type { Db } from './tables';
+
+const SAVEPOINT = CompiledQuery.raw('savepoint work');
+const RELEASE = CompiledQuery.raw('release work');
+const UNDO = CompiledQuery.raw('rollback to work');
+
+type Work = (db: Db) => Promise<unknown>;
+type Outcome = PromiseSettledResult<unknown>;
+
+async function attempt(db: Db, work: Work): Promise<Outcome> {
+  await db.executeQuery(SAVEPOINT);
+  const [outcome] = await Promise.allSettled([work(db)]);
+  if (outcome.status === 'rejected') await db.executeQuery(UNDO);
+  await db.executeQuery(RELEASE);
+  return outcome;
+}
+
+/**
+ * Transactions that arrive in one turn of the event loop share one commit, and so one wait for the
+ * disk. They run one after another, each undone alone if it fails, and none is answered before the commit.
+ */
+export function groupCommit(db: Db): Database['transaction'] {
+  let gathering: { works: Work[]; outcomes: Promise<Outcome[]> } | undefined;
+
+  async function commit(works: Work[]): Promise<Outcome[]> {
+    await endOfTurn();
+    gathering = undefined;
+    return db.transaction().execute(async (transaction) => {
+      const outcomes = [];
+      for (const work of works) outcomes.push(await attempt(transaction, work));
+      return outcomes;
+    });
+  }
+
+  return async <Result>(work: (db: Db) => Promise<Result>) => {
+    if (!gathering) {
+      const works: Work[] = [];
+      gathering = { works, outcomes: commit(works) };
+    }
+    const place = gathering.works.push(work) - 1;
+    const outcome = (await gathering.outcomes)[
+      place
+    ] as PromiseSettledResult<Result>;
+    if (outcome.status === 'rejected') throw outcome.reason;
+    return outcome.value;
+  };
+}
