@@ -19,6 +19,9 @@
       #root {
         display: flex;
       }
+      input {
+        text-overflow: ellipsis;
+      }
     </style>
   </head>
   <body>

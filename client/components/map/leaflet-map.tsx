@@ -25,6 +25,7 @@ import { LEAFLET_CSS, styles } from './leaflet-map-styles';
 
 export function LeafletMap({
   frame,
+  centre,
   pins,
   here,
   onPinPress,
@@ -99,6 +100,10 @@ export function LeafletMap({
     );
     framing.current = false;
   }, [map, frame]);
+
+  useEffect(() => {
+    if (centre) map?.panTo(centre);
+  }, [map, centre]);
 
   useEffect(() => {
     if (!map || !tileUrl) return;

@@ -15,6 +15,8 @@ export interface Pin extends Position {
 export interface MapProps {
   /** The area to show. A new object moves the map there. */
   frame: Bounds;
+  /** A new object slides the map there, as a hand would, keeping its zoom. */
+  centre?: Position;
   pins: readonly Pin[];
   /** The device's position, drawn as a dot. */
   here?: Position;

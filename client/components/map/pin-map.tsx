@@ -49,6 +49,7 @@ function boundsOf(region: Region): Bounds {
 
 export function PinMap({
   frame,
+  centre,
   pins,
   here,
   onPinPress,
@@ -66,6 +67,12 @@ export function PinMap({
     touched.current = false;
     map.current?.animateToRegion(regionOf(frame));
   }, [frame, ready]);
+
+  useEffect(() => {
+    if (!centre) return;
+    touched.current = true;
+    map.current?.animateCamera({ center: coordinateOf(centre) });
+  }, [centre]);
 
   return (
     <View style={styles.map} onTouchStart={() => (touched.current = true)}>

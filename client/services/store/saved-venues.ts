@@ -1,8 +1,13 @@
 import { createReducer } from '@reduxjs/toolkit';
-import type { VenueSummary } from '@venue-booking/core';
+import {
+  distanceM,
+  nameMatches,
+  type Position,
+  type VenueSummary,
+} from '@venue-booking/core';
 
 import { itemsOf } from '@/services/api/api';
-import { browsingApi } from '@/services/api/browsing';
+import { browsingApi, type VenueFilters } from '@/services/api/browsing';
 
 const MOST_SAVED = 100;
 
@@ -16,3 +21,16 @@ export const savedVenuesReducer = createReducer<VenueSummary[]>([], (builder) =>
     },
   ),
 );
+
+/** Answers as the server would, but from venue names alone. */
+export function searchSaved(
+  saved: readonly VenueSummary[],
+  origin: Position,
+  { q = '', category }: VenueFilters,
+): VenueSummary[] {
+  return saved
+    .filter((venue) => !category || venue.category === category)
+    .filter((venue) => nameMatches(venue.name, q))
+    .map((venue) => ({ ...venue, distanceM: distanceM(origin, venue) }))
+    .sort((a, b) => a.distanceM - b.distanceM);
+}

@@ -1,20 +1,14 @@
-import { CATEGORIES } from '@venue-booking/core';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/chip';
-import { CATEGORY_ICONS } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { Row, Stack } from '@/components/layout';
 import { SearchBox } from '@/components/search-box';
 import { useLanguage } from '@/hooks/use-language';
 import type { VenueFilters } from '@/services/api/browsing';
-import { sizes, space } from '@/theme';
+import { sizes } from '@/theme';
+
+import { CategoryChips } from './category-chips';
 
 const TYPING_PAUSE_MS = 200;
 
@@ -34,8 +28,6 @@ export function FilterBar({
   onSwitchView,
 }: FilterBarProps): ReactElement {
   const { t } = useLanguage();
-  // A mouse cannot swipe, so on a wide window the chips wrap instead.
-  const wide = useWindowDimensions().width > sizes.column;
   /** What has been typed since the search was last changed from outside. */
   const [draft, setDraft] = useState({ text: q, searched: q });
   if (draft.searched !== q)
@@ -48,27 +40,6 @@ export function FilterBar({
     const timer = setTimeout(() => search(), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [wanted, q]);
-
-  const chips = (
-    <Row wrap={wide} role="radiogroup" aria-label={t('browse.categories')}>
-      <Chip
-        label={t('browse.all')}
-        selected={category === undefined}
-        onPress={() => onChange({ category: undefined })}
-      />
-      {CATEGORIES.map((each) => (
-        <Chip
-          key={each}
-          icon={CATEGORY_ICONS[each]}
-          label={t(`terms.category.${each}`)}
-          selected={each === category}
-          onPress={() =>
-            onChange({ category: each === category ? undefined : each })
-          }
-        />
-      ))}
-    </Row>
-  );
 
   return (
     <Stack>
@@ -88,19 +59,10 @@ export function FilterBar({
           onPress={onSwitchView}
         />
       </Row>
-      {wide ? (
-        chips
-      ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.strip}
-          contentContainerStyle={styles.stripContent}
-        >
-          {chips}
-        </ScrollView>
-      )}
+      <CategoryChips
+        value={category}
+        onChange={(chosen) => onChange({ category: chosen })}
+      />
     </Stack>
   );
 }
@@ -108,6 +70,4 @@ export function FilterBar({
 const styles = StyleSheet.create({
   search: { flex: 1 },
   toggle: { width: sizes.field, height: sizes.field },
-  strip: { flexGrow: 0, marginHorizontal: -space.gutter },
-  stripContent: { paddingHorizontal: space.gutter },
 });

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { nameMatches, type VenueSummary } from '@venue-booking/core';
+import type { VenueSummary } from '@venue-booking/core';
 import {
   type ReactElement,
   type ReactNode,
@@ -24,6 +24,7 @@ import {
   type VenueFilters,
 } from '@/services/api/browsing';
 import { selectOrigin } from '@/services/store/place';
+import { searchSaved } from '@/services/store/saved-venues';
 import { colors, space } from '@/theme';
 
 import { NEARBY_M } from './nearby';
@@ -58,7 +59,7 @@ export function VenueList({
   const list = useRef<FlatList>(null);
   useScrollToTop(list);
 
-  const { q = '', category } = filters;
+  const { q, category } = filters;
   const failed = query.isError && !query.isFetching;
   const usingSaved =
     !query.currentData && (query.isError || !online) && saved.length > 0;
@@ -67,13 +68,9 @@ export function VenueList({
   const venues = useMemo(
     () =>
       usingSaved
-        ? saved.filter(
-            (venue) =>
-              venue.category === (category ?? venue.category) &&
-              nameMatches(venue.name, q),
-          )
+        ? searchSaved(saved, position, { q, category })
         : itemsOf(fetched),
-    [usingSaved, saved, fetched, q, category],
+    [usingSaved, saved, position, q, category, fetched],
   );
 
   const nearTitle = city

@@ -15,7 +15,7 @@ import { styles } from './map-styles';
 interface AreaResultsProps {
   results: Page<VenueSummary>;
   selectedId: string | null;
-  onSelect(id: string | null): void;
+  onSelect(venue: VenueSummary): void;
   /** Left out when nothing matches anywhere. */
   onShowNearest?: () => void;
 }
@@ -31,8 +31,11 @@ export function AreaResults({
   const total = items.length;
   const index = items.findIndex(({ id }) => id === selectedId);
   const selected = items[index];
-  const selectAt = (at: number): void =>
-    onSelect(items[(at + total) % total]?.id ?? null);
+
+  function selectAt(at: number): void {
+    const venue = items[(at + total) % total];
+    if (venue) onSelect(venue);
+  }
 
   if (total === 0) {
     return (

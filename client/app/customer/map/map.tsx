@@ -32,10 +32,10 @@ export function MapScreen({
   );
 
   return (
-    <Screen title={t('places.map')} scroll={false}>
+    <Screen title={t('places.map')} scroll={false} wide={isMapAvailable()}>
       {isMapAvailable() ? (
         <>
-          <View style={[contentStyle(), styles.filters]}>{filterBar}</View>
+          <View style={[contentStyle(true), styles.filters]}>{filterBar}</View>
           <VenueMap filters={filters} />
         </>
       ) : (

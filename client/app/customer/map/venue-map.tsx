@@ -1,4 +1,9 @@
-import { type Bounds, isolate, type VenueSummary } from '@venue-booking/core';
+import {
+  type Bounds,
+  isolate,
+  type Position,
+  type VenueSummary,
+} from '@venue-booking/core';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 
@@ -25,6 +30,19 @@ import { AreaResults } from './area-results';
 
 import { styles } from './map-styles';
 
+/** How far down the map a chosen pin may be before its own card could cover it. */
+const CLEAR_SHARE = 0.55;
+
+/** Where to slide the map so that a place shows above the card, or nowhere if it already does. */
+function centreRevealing(
+  { lat, lng }: Position,
+  { west, south, east, north }: Bounds,
+): Position | undefined {
+  const down = (north - lat) / (north - south);
+  const clear = west < lng && lng < east && down > 0 && down < CLEAR_SHARE;
+  return clear ? undefined : { lat: lat - (north - south) / 6, lng };
+}
+
 export function VenueMap({ filters }: { filters: VenueFilters }): ReactElement {
   const { t, locale, failure } = useLanguage();
   const { position, city } = useAppSelector(selectOrigin);
@@ -42,13 +60,11 @@ export function VenueMap({ filters }: { filters: VenueFilters }): ReactElement {
   const [searched, setSearched] = useState<Bounds | null>(null);
   const [movedTo, setMovedTo] = useState<Bounds | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [centre, setCentre] = useState<Position>();
   const query = useVenuesInAreaQuery({ ...search, area: searched ?? frame });
   const { width } = useWindowDimensions();
-  const clusters = clustersOf(
-    query.data?.items ?? [],
-    movedTo ?? searched ?? frame,
-    width,
-  );
+  const visible = movedTo ?? searched ?? frame;
+  const clusters = clustersOf(query.data?.items ?? [], visible, width);
 
   function pinFor(cluster: Cluster<VenueSummary>): Pin {
     const [{ id, lat, lng, name, category }] = cluster;
@@ -71,21 +87,24 @@ export function VenueMap({ filters }: { filters: VenueFilters }): ReactElement {
     setMovedTo(null);
   }
 
-  function handleSettle(visible: Bounds, byHand: boolean): void {
-    if (!byHand) return searchIn(visible);
+  function handleSettle(area: Bounds, byHand: boolean): void {
+    if (!byHand) return searchIn(area);
     setHeldFrame(frame);
-    setMovedTo(visible);
+    setMovedTo(area);
   }
 
-  function select(id: string | null): void {
+  function handleSelect(venue: VenueSummary): void {
     Keyboard.dismiss();
-    setSelectedId(id);
+    setSelectedId(venue.id);
+    setCentre(centreRevealing(venue, visible));
   }
 
   function handlePinPress(id: string): void {
     const cluster = clusters.find(([first]) => first.id === id);
-    if (cluster && cluster.length > 1) setHeldFrame(frameOf(cluster));
-    select(id);
+    if (!cluster) return;
+    if (cluster.length === 1) return handleSelect(cluster[0]);
+    setHeldFrame(frameOf(cluster));
+    setSelectedId(id);
   }
 
   const handleShowNearest = (): void => setHeldFrame({ ...aroundNearest });
@@ -94,10 +113,11 @@ export function VenueMap({ filters }: { filters: VenueFilters }): ReactElement {
     <View style={styles.area}>
       <PinMap
         frame={frame}
+        centre={centre}
         here={city ? undefined : position}
         pins={clusters.map(pinFor)}
         onPinPress={handlePinPress}
-        onPress={() => select(null)}
+        onPress={() => setSelectedId(null)}
         onSettle={handleSettle}
       />
       <IconButton
@@ -129,7 +149,7 @@ export function VenueMap({ filters }: { filters: VenueFilters }): ReactElement {
             <AreaResults
               results={query.data}
               selectedId={selectedId}
-              onSelect={select}
+              onSelect={handleSelect}
               onShowNearest={
                 itemsOf(nearest).length > 0 ? handleShowNearest : undefined
               }

@@ -53,7 +53,7 @@ export function Gallery({ venue }: { venue: Venue }): ReactElement {
             accessibilityLabel={t('venue.photo', { index: index + 1, total })}
             source={serverUrl(photo.detailUrl)}
             priority={index === 0 ? 'high' : 'low'}
-            style={styles.photo}
+            style={{ height: Math.max(GALLERY_HEIGHT, 0.6 * width) }}
           />
           {total > 1 && (
             <View aria-hidden style={styles.counter}>
@@ -76,7 +76,6 @@ const styles = StyleSheet.create({
     backgroundColor: tones.blue.tint,
   },
   galleryEmpty: { height: 128, alignItems: 'center', justifyContent: 'center' },
-  photo: { height: GALLERY_HEIGHT },
   counter: {
     position: 'absolute',
     bottom: space.md,
