@@ -38,3 +38,6 @@ export async function threeVenues(standIn) {
   });
   return { palm, clinic, coast };
 }
+
+export const button = (page, name) =>
+  page.getByRole('button', { name, exact: true });

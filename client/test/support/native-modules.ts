@@ -76,6 +76,7 @@ jest.mock('react-native-maps', () => {
     animateToRegion(region) {
       this.props.onRegionChangeComplete(region, {});
     }
+    animateCamera() {}
     componentDidMount() {
       this.props.onMapReady();
     }
