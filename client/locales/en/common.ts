@@ -22,7 +22,7 @@ export const common = {
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Your bookings are safe. Restart the app to carry on.',
+    message: 'Your bookings are safe. Restart to carry on.',
     restart: 'Restart',
   },
   tabs: { home: 'Home', bookings: 'Bookings', profile: 'Profile' },

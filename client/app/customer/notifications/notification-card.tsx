@@ -1,4 +1,8 @@
-import type { Notification, NotificationKind } from '@venue-booking/core';
+import {
+  localDateAt,
+  type Notification,
+  type NotificationKind,
+} from '@venue-booking/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +13,7 @@ import { Row, Stack } from '@/components/layout';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { useLanguage } from '@/hooks/use-language';
+import { useNow } from '@/hooks/use-now';
 import {
   destinationOf,
   openDestination,
@@ -40,6 +45,7 @@ export function NotificationCard({
   isNew,
 }: NotificationCardProps): ReactElement {
   const language = useLanguage();
+  const now = useNow();
   const { kind, venueName, start, createdAt, timeZone } = notification;
   const [icon, tone] = LOOKS[kind];
 
@@ -50,15 +56,16 @@ export function NotificationCard({
           <Icon name={icon} color={tones[tone].color} />
         </View>
         <Stack fill gap="xs">
+          <Text variant="label">{headlineOf(notification, language)}</Text>
           <Row wrap justify="space-between">
-            <Text variant="label">{headlineOf(notification, language)}</Text>
+            <Text userText>{venueName[language.locale]}</Text>
             {isNew && <Tag label={language.t('notifications.new')} />}
           </Row>
-          <Text userText>{venueName[language.locale]}</Text>
           <DualDate
             variant="caption"
             at={start ?? createdAt}
             timeZone={timeZone}
+            today={localDateAt(now, timeZone)}
           />
         </Stack>
       </Row>
