@@ -157,7 +157,8 @@ test('the queue console gives numbers and calls them in turn', async ({
   await shows('Their number: 2');
   await button(page, 'Done').click();
 
-  await button(page, 'Call next').click();
+  await button(page, 'Call next').dblclick();
+  await expect(button(page, 'Call next')).toBeEnabled();
   await shows('Now serving: 1');
   await shows('Called next: 2');
   await button(page, 'Call next').click();

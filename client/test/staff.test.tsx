@@ -108,9 +108,9 @@ test('the phone reopens on the side that was last used', async () => {
 
   await press('Profile', 'tab');
   await press(/customer/i);
-  await screen.findByRole('tab', { name: 'Home' });
+  await screen.findByRole('button', { name: /^Palm Salon/ });
   await coldStart();
-  await screen.findByRole('tab', { name: 'Home' });
+  await screen.findByText('Palm Salon');
   expect(
     screen.queryByRole('tab', { name: /Inbox/, includeHiddenElements: true }),
   ).toBeNull();

@@ -1,4 +1,4 @@
-import type { QueueConsole } from '@venue-booking/core';
+import { type QueueConsole, SECOND } from '@venue-booking/core';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -21,6 +21,9 @@ import { colors, space, tones } from '@/theme';
 
 import { RefreshFailure } from './refresh-failure';
 import { ScanButton } from './scan-button';
+
+/** A quick server answers between the two halves of a double tap, which would skip someone's turn. */
+const DOUBLE_TAP = SECOND / 2;
 
 /** The number that has been called to be ready, behind the one at the desk. */
 const upNextIn = ({ called, nowServing }: QueueConsole): number | null =>
@@ -92,16 +95,20 @@ function Figure({ label, value, main }: FigureProps): ReactElement {
 function Controls({ queue }: { queue: QueueConsole }): ReactElement {
   const { t } = useLanguage();
   const toastFailure = useFailureToast();
-  const [callNext, calling] = useCallNextMutation();
+  const [callNext] = useCallNextMutation();
+  const [calling, setCalling] = useState(false);
   const [giveNumber, giving] = useGiveNumberMutation();
   const [given, setGiven] = useState<number | null>(null);
   const nobodyBehind = queue.waiting === 0 && upNextIn(queue) === null;
   const handleClose = (): void => setGiven(null);
 
-  const handleCall = (): Promise<void> =>
-    callNext()
+  async function handleCall(): Promise<void> {
+    setCalling(true);
+    await callNext()
       .unwrap()
       .then(() => tapFeedback('success'), toastFailure);
+    setTimeout(() => setCalling(false), DOUBLE_TAP);
+  }
 
   const handleGive = (): Promise<void> =>
     giveNumber()
@@ -130,7 +137,7 @@ function Controls({ queue }: { queue: QueueConsole }): ReactElement {
             : t('staff.queue.callNext')
         }
         disabled={nobodyBehind && queue.nowServing === null}
-        busy={calling.isLoading}
+        busy={calling}
         onPress={handleCall}
       />
       {given !== null && (
