@@ -66,9 +66,7 @@ test('the phone’s picker proposes a time in the venue’s zone, shown in both 
 
   await press('Propose 18:30');
   await screen.findByText('Waiting for the customer');
-  expect((await waitFor(stored)).proposedStart).toBe(
-    '2027-01-09T15:30:00.000Z',
-  );
+  expect((await stored()).proposedStart).toBe('2027-01-09T15:30:00.000Z');
 });
 
 test('staff can call the customer, and accept only while online', async () => {
@@ -82,7 +80,7 @@ test('staff can call the customer, and accept only while online', async () => {
   setOnline(true);
   await press('Accept');
   await screen.findByText('Your answer has been sent.');
-  expect((await waitFor(stored)).status).toBe('confirmed');
+  expect((await stored()).status).toBe('confirmed');
 });
 
 test('a reason typed before the dialog was closed is still there', async () => {
@@ -98,7 +96,7 @@ test('a reason typed before the dialog was closed is still there', async () => {
   await press('Decline');
   await press('Decline request');
   await screen.findByText('Your answer has been sent.');
-  expect((await waitFor(stored)).declineReason).toBe('No water today');
+  expect((await stored()).declineReason).toBe('No water today');
 });
 
 test('the phone reopens on the side that was last used', async () => {
@@ -128,11 +126,6 @@ describe('scanning', () => {
     jest
       .mocked(Camera.requestCameraPermissionsAsync)
       .mockResolvedValue(permission);
-    // An unread notification would be felt too.
-    const { items } = await salon.staff.get('/notifications');
-    await salon.staff.post('/notifications/read', {
-      ids: items.map((item) => item.id),
-    });
     jest.mocked(notificationAsync).mockClear();
     await launch('/staff', { as: salon.staff });
     await press('Scan ticket');
@@ -167,7 +160,7 @@ describe('scanning', () => {
       ['error'],
       ['success'],
     ]);
-    expect((await waitFor(stored)).status).toBe('completed');
+    expect((await stored()).status).toBe('completed');
   });
 
   test('a refused camera leads to Settings, or to completing the visit in the agenda', async () => {
@@ -182,6 +175,6 @@ describe('scanning', () => {
     await press(/Noura Hassan/);
     await press('Complete');
     await screen.findByText(/^Visit completed for/);
-    expect((await waitFor(stored)).status).toBe('completed');
+    expect((await stored()).status).toBe('completed');
   });
 });

@@ -57,6 +57,9 @@ export function isShownBy(view: View, notification: Notification): boolean {
       return (
         destination.screen === 'Queue' && view.venueId === destination.venueId
       );
+    // The staff's tabs are still loading, and each of them counts the waiting requests.
+    case 'Staff':
+      return destination.screen === 'Inbox';
     case 'Inbox':
       return !forCustomer;
     case 'Agenda':
