@@ -6,6 +6,7 @@ import {
   dayTile,
   deviceStorage,
   formPath,
+  justBefore,
   sendRequest,
   shown,
 } from './support/customer';
@@ -29,8 +30,8 @@ async function pendingOnBothSides({ open, standIn }, device = {}) {
     note: 'Short at the sides',
   });
   const page = await open(`/bookings/${id}`, { as: customer, ...device });
-  const inbox = await open('/staff', { as: staff });
   await expect(shown(page, 'The venue has 24 hr left')).toBeVisible();
+  const inbox = await open('/staff', { as: staff });
   await expect(requestCard(inbox)).toBeVisible();
   return { venue, staff, customer, id, page, inbox };
 }
@@ -172,7 +173,9 @@ test('Cancel lasts until two hours before, and then becomes "Call the venue"', a
   });
   await button(page, 'Cancel booking').click();
 
-  await standIn.setClock(riyadh('2027-01-06 15:01'));
+  await justBefore(page, `/api/bookings/${id}/cancel`, () =>
+    standIn.setClock(riyadh('2027-01-06 15:01')),
+  );
   await button(page.getByRole('dialog'), 'Cancel booking').click();
   await expect(button(page, 'Call the venue')).toBeVisible();
   await expect(button(page, 'Cancel booking')).toHaveCount(0);

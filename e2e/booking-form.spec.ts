@@ -5,6 +5,7 @@ import {
   choice,
   dayTile,
   formPath,
+  justBefore,
   RESTAURANT,
   sendRequest,
   shown,
@@ -112,12 +113,13 @@ test('"slot taken" refreshes the times, keeps the rest, and points to the neares
   await choice(page, 'Outdoor').click();
   await choice(page, '17:00').click();
   await note(page).fill('By the window');
-  await (
-    await standIn.signIn()
-  ).book(venue, '2027-01-06 17:00', {
-    partySize: 2,
-    seating: 'indoor',
-  });
+  const rival = await standIn.signIn();
+  await justBefore(page, '/api/bookings', () =>
+    rival.book(venue, '2027-01-06 17:00', {
+      partySize: 2,
+      seating: 'indoor',
+    }),
+  );
 
   await button(page, 'Send request').click();
   await expect(page.getByText('Slot taken')).toBeVisible();

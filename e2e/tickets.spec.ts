@@ -111,7 +111,13 @@ test('the saved app stands in only for a server that fails, and holds nothing of
   await page.reload();
   await expect(page.getByRole('heading')).toHaveText('A newer release');
 
+  const venueCard = page.getByRole('button', { name: /^Palm Salon/ });
   status = 502;
   await page.reload();
-  await expect(page.getByRole('button', { name: /^Palm Salon/ })).toBeVisible();
+  await expect(venueCard).toBeVisible();
+
+  // A server that never answers.
+  await page.context().route(`${standIn.url}/`, () => {});
+  await page.reload();
+  await expect(venueCard).toBeVisible();
 });

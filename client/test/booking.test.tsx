@@ -90,11 +90,15 @@ test('after the day’s last time, the next person gets the first time of the ne
 
 test('a time taken meanwhile is felt, and the nearest ones are offered', async () => {
   const { venue } = await standIn.registerVenue();
+  const rival = await standIn.signIn();
   await launch(formPath(venue), { as: await standIn.signIn() });
   await press('17:00', 'radio');
-  await act(async () =>
-    (await standIn.signIn()).book(venue, '2027-01-06 17:00'),
-  );
+  globalThis.fetch = async (request, options) => {
+    // The rival gets there while this request is on its way.
+    if (request.method === 'POST' && request.url.endsWith('/bookings'))
+      await rival.book(venue, '2027-01-06 17:00');
+    return fetch(request, options);
+  };
   await press('Send request');
 
   await screen.findByRole('radio', { name: '17:00, taken', disabled: true });

@@ -47,6 +47,12 @@ export async function sendRequest(page, time?) {
   await expect(page.getByText('Request sent.')).toBeVisible();
 }
 
+/** Lets something happen on the server while the page's next call to `path` is on its way. */
+export const justBefore = (page, path, happen) =>
+  page.route(`**${path}`, (route) => happen().then(() => route.continue()), {
+    times: 1,
+  });
+
 /** Reads the ticket's QR code from the screen's pixels, as a camera would. */
 export async function readTicketCode(page) {
   const picture = await page

@@ -61,11 +61,12 @@ export const TimeGrid = memo(function TimeGrid({
             )}
           </Stack>
           <TimeTiles choice label={t(`bookingForm.partOfDay.${part}`)}>
-            {slots.map((slot) => {
+            {slots.map((slot, position) => {
               const start = Date.parse(slot.start);
               return (
                 <TimeTile
-                  key={start}
+                  // By position, so that another day reuses the tiles.
+                  key={position}
                   start={start}
                   timeZone={day.timeZone}
                   taken={!slot.available && start !== chosen}

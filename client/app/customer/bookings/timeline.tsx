@@ -38,7 +38,12 @@ export function Timeline({ booking }: { booking: Booking }): ReactElement {
                   })}
                 </Text>
               )}
-              <DualDate variant="caption" at={entry.at} timeZone={timeZone} />
+              <DualDate
+                brief
+                variant="caption"
+                at={entry.at}
+                timeZone={timeZone}
+              />
             </Stack>
           </Row>
         );
