@@ -83,7 +83,7 @@ test('a declined request does not vanish from Upcoming until it has been opened'
     'denied',
   );
   await answer('decline');
-  const ending = button(page, /Your request was declined New/);
+  const ending = button(page, /Your request was declined.*New/);
   await expect(ending).toBeVisible();
   await expect(tab(page, 'Bookings, 1 new')).toBeVisible();
 
