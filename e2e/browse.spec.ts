@@ -1,4 +1,5 @@
-import { button, threeVenues, venueCard } from './support/browsing';
+import { threeVenues, venueCard } from './support/browsing';
+import { button } from './support/customer';
 import { inspect } from './support/inspect';
 import { expect, test } from './support/journey';
 

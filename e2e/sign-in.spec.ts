@@ -1,4 +1,4 @@
-import { button } from './support/browsing';
+import { button } from './support/customer';
 import { inspect } from './support/inspect';
 import { expect, LOCALES, signInOnScreen, test } from './support/journey';
 import { riyadh } from './support/stand-in';

@@ -1,4 +1,5 @@
-import { button, sampleVenueId } from './support/browsing';
+import { sampleVenueId } from './support/browsing';
+import { button } from './support/customer';
 import { expect, test } from './support/journey';
 import { everyDay, riyadh } from './support/stand-in';
 

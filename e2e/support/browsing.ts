@@ -38,6 +38,3 @@ export async function threeVenues(standIn) {
   });
   return { palm, clinic, coast };
 }
-
-export const button = (page, name) =>
-  page.getByRole('button', { name, exact: true });

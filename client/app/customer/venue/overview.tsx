@@ -116,5 +116,5 @@ export function Overview({
 
 const styles = StyleSheet.create({
   // A thumb's height, without spreading the rows apart.
-  call: { justifyContent: 'center', marginVertical: -10 },
+  call: { justifyContent: 'center', paddingVertical: 10, marginVertical: -10 },
 });

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.sm,
     borderBottomWidth: 2,
     borderBottomColor: colors.border,
   },
