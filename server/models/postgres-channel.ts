@@ -5,33 +5,37 @@ import type { Channel, ChannelListener } from './database';
 
 const CHANNEL = 'venue_booking';
 const RECONNECT_DELAY = SECOND;
+const SEND_TIMEOUT = 10 * SECOND;
 
 /** LISTEN and NOTIFY on a connection of their own, which reopens itself. A process does not hear its own messages. */
 export async function openPostgresChannel(
   config: pg.ClientConfig,
   listener: ChannelListener,
 ): Promise<Channel> {
-  let client: pg.Client;
+  let listening: pg.Client | undefined;
   let retry: NodeJS.Timeout | undefined;
   let closed = false;
 
   async function connect(): Promise<void> {
-    const opening = (client = new pg.Client({
+    const client = new pg.Client({
       ...config,
       application_name: 'venue-booking events',
-    }));
+      query_timeout: SEND_TIMEOUT,
+    });
     // Every failure also ends the connection, which is where it is handled.
-    opening.on('error', () => {});
-    await opening.connect();
-    const { rows } = await opening.query('select pg_backend_pid() as pid');
-    opening.on('notification', ({ processId, payload }) => {
+    client.on('error', () => {});
+    await client.connect();
+    const { rows } = await client.query('select pg_backend_pid() as pid');
+    client.on('notification', ({ processId, payload }) => {
       if (payload && processId !== rows[0].pid) listener.onMessage(payload);
     });
-    await opening.query(`listen ${CHANNEL}`);
-    opening.once('end', reconnectLater);
+    await client.query(`listen ${CHANNEL}`);
+    if (closed) return client.end();
+    listening = client.once('end', reconnectLater);
   }
 
   function reconnectLater(): void {
+    listening = undefined;
     if (closed) return;
     retry = setTimeout(
       () => connect().then(listener.onGap, reconnectLater),
@@ -42,12 +46,14 @@ export async function openPostgresChannel(
   await connect();
   return {
     async send(message) {
-      await client.query('select pg_notify($1, $2)', [CHANNEL, message]);
+      // A client that failed to connect would keep the query waiting for ever.
+      if (!listening) throw new Error('The events connection is down');
+      await listening.query('select pg_notify($1, $2)', [CHANNEL, message]);
     },
     async close() {
       closed = true;
       clearTimeout(retry);
-      await client.end();
+      await listening?.end();
     },
   };
 }

@@ -8,6 +8,7 @@ import {
   PREPARED_STATEMENTS,
 } from './database';
 import { openPostgresChannel } from './postgres-channel';
+import { batchReads, type Reader } from './postgres-reads';
 import type { Db, Tables } from './tables';
 
 const DEADLOCK = '40P01';
@@ -31,12 +32,24 @@ function statementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-function preparing(client: pg.PoolClient): PostgresPoolClient {
+/** A lone read joins a batch. Anything else, such as `begin`, takes a connection and keeps it until released. */
+function connectOnDemand(pool: pg.Pool, read: Reader): PostgresPoolClient {
+  let own: Promise<pg.PoolClient> | undefined;
+
+  async function run(text: string, values: unknown[]): Promise<pg.QueryResult> {
+    const query = { name: statementName(text), text, values };
+    if (!own && text.startsWith('select')) return read(query);
+    return (await (own ??= pool.connect())).query(query);
+  }
   const query = (text: string, values: unknown[]) =>
-    client.query({ name: statementName(text), text, values }).catch(classify);
+    run(text, values).catch(classify);
   return {
     query: query as unknown as PostgresPoolClient['query'],
-    release: () => client.release(),
+    release: () =>
+      void own?.then(
+        (client) => client.release(),
+        () => {},
+      ),
   };
 }
 
@@ -45,7 +58,7 @@ function openPool(config: pg.ClientConfig): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
 
-  const pool = new pg.Pool({ ...config, types });
+  const pool = new pg.Pool({ ...config, types, pipeline: true });
   // A lost connection fails the query that is using it, and the pool then replaces it.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -64,10 +77,11 @@ export function openPostgres(connectionString: string): Database {
     idle_in_transaction_session_timeout: 30 * SECOND,
   };
   const pool = openPool(config);
+  const read = batchReads(pool);
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({
       pool: {
-        connect: () => pool.connect().then(preparing, classify),
+        connect: async () => connectOnDemand(pool, read),
         end: () => pool.end(),
       },
     }),
