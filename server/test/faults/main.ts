@@ -8,7 +8,7 @@ for (const dialect of ['sqlite', 'postgres'] as const) {
     console.log('PostgreSQL is not installed (no initdb), so it is skipped.');
     continue;
   }
-  console.log(`On ${dialect}, this takes a minute or two...`);
+  console.log(`On ${dialect}, this takes a few minutes...`);
   const report = await runFaults(dialect, PLAN);
   console.log(report);
   if ([report.lost, report.doubled, report.overCapacity].flat().length > 0)
