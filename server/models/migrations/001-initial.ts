@@ -164,7 +164,7 @@ export async function up(
       "createdAt" bigint not null,
       "updatedAt" bigint not null
     );
-    create index bookings_by_customer on bookings ("customerId", start);
+    create index bookings_by_customer on bookings ("customerId", start, status, "expiresAt", "end");
     create index bookings_by_venue on bookings ("venueId", start);
     create index bookings_awaiting on bookings ("venueId", "expiresAt") where "expiresAt" is not null;
     create index bookings_to_expire on bookings ("expiresAt") where "expiresAt" is not null;

@@ -116,7 +116,6 @@ export async function startApi(dialect: DialectName, options: Options = {}) {
 }
 
 export type Api = Awaited<ReturnType<typeof startApi>>;
-export type TestUser = Awaited<ReturnType<Api['user']>>;
 export type TestVenue = Awaited<ReturnType<Api['venue']>>;
 
 export const hasPostgres = inject('postgresUrl') !== null;

@@ -26,7 +26,7 @@ export interface ModelBooking extends ModelHold {
 }
 
 export const OPENS = 9 * HOUR;
-export const CLOSES = 13 * HOUR;
+const CLOSES = 13 * HOUR;
 
 export const midnightBefore = (time: number) =>
   time - ((time + 3 * HOUR) % DAY);
