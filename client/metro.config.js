@@ -12,4 +12,9 @@ config.resolver.assetExts.push('woff2', 'wasm');
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(context, ALIASES[name] ?? name, platform);
 
+// Each module runs when it is first used, and not all of them at start.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

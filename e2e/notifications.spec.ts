@@ -163,9 +163,9 @@ for (const locale of LOCALES) {
       as: staff,
       locale,
       serviceWorkers: 'block',
-      expectedErrors: /ERR_FAILED|\/screens-/,
+      expectedErrors: /ERR_FAILED|later-screens-/,
     });
-    await page.route(/\/screens-/, (route) => route.abort(), { times: 1 });
+    await page.route(/later-screens-/, (route) => route.abort(), { times: 1 });
     await page.goto('/staff');
     const restart = button(page, /Restart|إعادة التشغيل/);
     await expect(restart).toBeVisible();

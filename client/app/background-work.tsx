@@ -5,9 +5,9 @@ import { useReminders } from '@/hooks/notifications/use-reminders';
 import { useSystemBadge } from '@/hooks/notifications/use-system-badge';
 import { useAccountSync } from '@/hooks/use-account-sync';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
-import { useOfflineStart } from '@/hooks/use-offline-start';
+import { useUpcomingBookings } from '@/hooks/use-upcoming-bookings';
 
-import { useTicketsReady } from './customer/ticket/use-tickets-ready';
+import { useOfflineStart } from './use-offline-start';
 
 /** Runs what must go on whichever screen is open, apart from the screens so that it never renders them. */
 export function BackgroundWork(): null {
@@ -18,7 +18,8 @@ export function BackgroundWork(): null {
   useSystemBadge();
   usePermissionPrompt();
   useReminders();
-  useTicketsReady();
+  // Following them from here saves each ticket as soon as it is confirmed.
+  useUpcomingBookings();
   useOfflineStart();
   return null;
 }

@@ -5,7 +5,9 @@ import { useSessionStatus } from '@/hooks/use-session';
 import { useAppDispatch } from '@/hooks/use-store';
 import { signedOut } from '@/services/store/session';
 
-import { SignInFlow } from './sign-in-flow';
+import { laterScreen } from '../navigation/later-screen';
+
+const SignInFlow = laterScreen('SignInFlow');
 
 /** After a 401, covers the app with sign-in. The screens stay mounted beneath, just as they were. */
 export function SessionRenewal({

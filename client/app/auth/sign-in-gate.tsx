@@ -25,10 +25,3 @@ export function SignInGate({
     <SignInFlow reason={reason} />
   );
 }
-
-/** The gate as a navigator screen's `layout`. */
-export function signInLayout(
-  reason: SignInReason,
-): (props: { children: ReactNode }) => ReactElement {
-  return ({ children }) => <SignInGate reason={reason}>{children}</SignInGate>;
-}

@@ -1,5 +1,1 @@
-import { lazyScreen } from '../navigation/lazy-screen';
-
-export const BusinessScreen = lazyScreen(
-  async () => (await import('./website')).Website,
-);
+export { Website as BusinessScreen } from './website';

@@ -6,13 +6,14 @@ import { useUnread } from '@/hooks/notifications/use-unread';
 import { useLanguage } from '@/hooks/use-language';
 import type { CustomerTabs as Tabs } from '@/services/navigation';
 
-import { signInLayout } from '../auth/sign-in-gate';
 import { HomeScreen } from '../customer/home/home';
-import { MyBookingsScreen } from '../customer/bookings/my-bookings';
-import { ProfileScreen } from '../customer/profile/profile';
 import { firstLaunchLayout } from '../onboarding/first-launch';
+import { laterScreen } from './later-screen';
+import { signInLayout } from './sign-in-layout';
 
 const Tab = createBottomTabNavigator<Tabs>();
+const MyBookingsScreen = laterScreen('MyBookingsScreen');
+const ProfileScreen = laterScreen('ProfileScreen');
 
 export function CustomerTabs(): ReactElement {
   const { t } = useLanguage();

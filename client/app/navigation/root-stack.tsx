@@ -5,32 +5,30 @@ import { useAppStore } from '@/hooks/use-store';
 import type { Screens } from '@/services/navigation';
 import { selectOpeningSide, sideUsed } from '@/services/store/side';
 
-import { SignInScreen } from '../auth/sign-in';
-import { signInLayout } from '../auth/sign-in-gate';
-import { BusinessScreen } from '../business/business-screen';
-import { BookingFormScreen } from '../customer/booking-form/booking-form';
-import { BookingScreen } from '../customer/bookings/booking-page';
-import { FamilyScreen } from '../customer/family/family';
-import { NotificationsScreen } from '../customer/notifications/notifications';
-import { DeleteAccountScreen } from '../customer/profile/delete-account';
-import { PrivacyScreen } from '../customer/profile/privacy';
-import { QueueScreen } from '../customer/queue/queue';
-import { MapScreen } from '../customer/map/map';
 import { VenueScreen } from '../customer/venue/venue';
-import { TicketScreen } from '../customer/ticket/ticket';
-import { WriteReviewScreen } from '../customer/write-review';
 import { NotFoundScreen } from '../not-found';
 import { CustomerTabs } from './customer-tabs';
-import { lazyScreen } from './lazy-screen';
-
-const ScanScreen = lazyScreen(
-  async () => (await import('../staff/screens')).ScanScreen,
-);
-const StaffScreen = lazyScreen(
-  async () => (await import('../staff/screens')).StaffScreen,
-);
+import { laterScreen } from './later-screen';
+import { signInLayout } from './sign-in-layout';
 
 const Stack = createNativeStackNavigator<Screens>();
+
+const LATER = {
+  Map: laterScreen('MapScreen'),
+  Queue: laterScreen('QueueScreen'),
+  Privacy: laterScreen('PrivacyScreen'),
+  SignIn: laterScreen('SignInScreen'),
+  BookingForm: laterScreen('BookingFormScreen'),
+  Booking: laterScreen('BookingScreen'),
+  Ticket: laterScreen('TicketScreen'),
+  Review: laterScreen('WriteReviewScreen'),
+  Notifications: laterScreen('NotificationsScreen'),
+  Family: laterScreen('FamilyScreen'),
+  DeleteAccount: laterScreen('DeleteAccountScreen'),
+  Staff: laterScreen('StaffScreen'),
+  Scan: laterScreen('ScanScreen'),
+  Business: laterScreen('BusinessScreen'),
+};
 
 export function RootStack(): ReactElement {
   const store = useAppStore();
@@ -44,45 +42,30 @@ export function RootStack(): ReactElement {
         component={CustomerTabs}
         listeners={{ focus: () => store.dispatch(sideUsed('Customer')) }}
       />
-      <Stack.Screen name="Map" component={MapScreen} />
       <Stack.Screen name="Venue" component={VenueScreen} />
-
-      <Stack.Screen name="Staff" component={StaffScreen} />
-      <Stack.Screen name="Scan" component={ScanScreen} />
-
-      <Stack.Screen name="Queue" component={QueueScreen} />
-      <Stack.Screen
-        name="Notifications"
-        component={NotificationsScreen}
-        layout={signInLayout('bookings')}
-      />
-
-      <Stack.Screen
-        name="BookingForm"
-        component={BookingFormScreen}
-        layout={signInLayout('book')}
-      />
-      <Stack.Group screenLayout={signInLayout('bookings')}>
-        <Stack.Screen name="Booking" component={BookingScreen} />
-        <Stack.Screen name="Ticket" component={TicketScreen} />
-        <Stack.Screen name="Review" component={WriteReviewScreen} />
-      </Stack.Group>
-      <Stack.Screen
-        name="Family"
-        component={FamilyScreen}
-        layout={signInLayout('account')}
-      />
-
-      <Stack.Screen name="Business" component={BusinessScreen} />
-
-      <Stack.Screen name="Privacy" component={PrivacyScreen} />
-      <Stack.Screen
-        name="DeleteAccount"
-        component={DeleteAccountScreen}
-        layout={signInLayout('account')}
-      />
-      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Map" component={LATER.Map} />
+      <Stack.Screen name="Queue" component={LATER.Queue} />
+      <Stack.Screen name="Privacy" component={LATER.Privacy} />
+      <Stack.Screen name="SignIn" component={LATER.SignIn} />
       <Stack.Screen name="NotFound" component={NotFoundScreen} />
+
+      <Stack.Group screenLayout={signInLayout('book')}>
+        <Stack.Screen name="BookingForm" component={LATER.BookingForm} />
+      </Stack.Group>
+      <Stack.Group screenLayout={signInLayout('bookings')}>
+        <Stack.Screen name="Booking" component={LATER.Booking} />
+        <Stack.Screen name="Ticket" component={LATER.Ticket} />
+        <Stack.Screen name="Review" component={LATER.Review} />
+        <Stack.Screen name="Notifications" component={LATER.Notifications} />
+      </Stack.Group>
+      <Stack.Group screenLayout={signInLayout('account')}>
+        <Stack.Screen name="Family" component={LATER.Family} />
+        <Stack.Screen name="DeleteAccount" component={LATER.DeleteAccount} />
+      </Stack.Group>
+
+      <Stack.Screen name="Staff" component={LATER.Staff} />
+      <Stack.Screen name="Scan" component={LATER.Scan} />
+      <Stack.Screen name="Business" component={LATER.Business} />
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import { type Booking, ticketPayload } from '@venue-booking/core';
-import { lazy, type ReactElement, Suspense } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -9,7 +10,6 @@ import { EmptyState } from '@/components/empty-state';
 import { Divider, Stack } from '@/components/layout';
 import { QueryFallback } from '@/components/query-fallback';
 import { Screen } from '@/components/screen';
-import { Skeleton } from '@/components/skeleton';
 import { SummaryRow } from '@/components/summary-row';
 import { StatusBadge } from '@/components/tag';
 import { Text } from '@/components/text';
@@ -19,9 +19,7 @@ import type { ScreenProps } from '@/services/navigation';
 import { colors } from '@/theme';
 
 import { describeTable } from '../bookings/wording';
-import { loadTicketCode } from './use-tickets-ready';
 
-const TicketCode = lazy(loadTicketCode);
 const CODE_SIZE = 240;
 
 export function TicketScreen({
@@ -83,14 +81,13 @@ function TicketCard({
           {address(venue)}
         </Text>
         <View style={styles.code}>
-          <Suspense fallback={<Skeleton heights={[CODE_SIZE]} />}>
-            <View accessible role="img" aria-label={t('ticket.code')}>
-              <TicketCode
-                size={CODE_SIZE}
-                payload={ticketPayload({ bookingId: booking.id, ticketCode })}
-              />
-            </View>
-          </Suspense>
+          <View accessible role="img" aria-label={t('ticket.code')}>
+            <QRCode
+              quietZone={CODE_SIZE / 10}
+              size={CODE_SIZE}
+              value={ticketPayload({ bookingId: booking.id, ticketCode })}
+            />
+          </View>
         </View>
         <DualDate
           variant="stacked"
