@@ -15,7 +15,11 @@ type Outcome = PromiseSettledResult<unknown>;
 async function attempt(db: Db, work: Work): Promise<Outcome> {
   await db.executeQuery(SAVEPOINT);
   const [outcome] = await Promise.allSettled([work(db)]);
-  if (outcome.status === 'rejected') await db.executeQuery(UNDO);
+  if (outcome.status === 'rejected')
+    await db.executeQuery(UNDO).catch(() => {
+      // The failure, such as a full disk, has ended the whole transaction.
+      throw outcome.reason;
+    });
   await db.executeQuery(RELEASE);
   return outcome;
 }

@@ -20,11 +20,22 @@ import { groupCommit } from './group-commit';
 import type { Tables } from './tables';
 
 class WriteLockingDriver extends SqliteDriver {
+  constructor(private readonly file: Sqlite.Database) {
+    super({ database: withStatementCache(file) });
+  }
+
   // A deferred transaction fails at its first write if another process has written since it read.
   override async beginTransaction(
     connection: DatabaseConnection,
   ): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  // On a full disk SQLite has rolled back by itself, and a second attempt would fail and hide the cause.
+  override async rollbackTransaction(
+    connection: DatabaseConnection,
+  ): Promise<void> {
+    if (this.file.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 
@@ -104,8 +115,7 @@ export function openSqlite(path: string): Database {
 
   const db = new Kysely<Tables>({
     dialect: {
-      createDriver: () =>
-        new WriteLockingDriver({ database: withStatementCache(file) }),
+      createDriver: () => new WriteLockingDriver(file),
       createAdapter: () => new AtomicMigrationAdapter(),
       createQueryCompiler: () => new SqliteQueryCompiler(),
       createIntrospector: (kysely) => new SqliteIntrospector(kysely),

@@ -10,10 +10,26 @@ const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 export interface Installation {
   folder: string;
   settings: Record<string, string>;
+  /** Files stop growing at this many blocks of 512 bytes, as if the disk were full. */
+  fileBlocks?: number;
 }
 
-function launch({ folder, settings }: Installation, args: string[]) {
-  const child = spawn(process.execPath, ['--import', TSX, CLI, ...args], {
+function launch(
+  { folder, settings, fileBlocks }: Installation,
+  args: string[],
+) {
+  const limit = fileBlocks
+    ? ['/bin/sh', '-c', `ulimit -f ${fileBlocks} && exec "$@"`, 'sh']
+    : [];
+  const [program, ...rest] = [
+    ...limit,
+    process.execPath,
+    '--import',
+    TSX,
+    CLI,
+    ...args,
+  ];
+  const child = spawn(program, rest, {
     cwd: folder,
     env: { PORT: '0', ...settings },
   });
@@ -30,11 +46,11 @@ export function runCommand(installation: Installation, ...args: string[]) {
 }
 
 /** Starts `venue-booking serve`, and resolves once it is listening. */
-export async function startServer({ folder, settings }: Installation) {
+export async function startServer({ settings, ...where }: Installation) {
   // Unless a test gives a gateway of its own, it sends no text and this is never called.
   const SMS_WEBHOOK_URL = 'http://gateway.invalid';
   const { child, ended, output } = launch(
-    { folder, settings: { SMS_WEBHOOK_URL, ...settings } },
+    { ...where, settings: { SMS_WEBHOOK_URL, ...settings } },
     ['serve'],
   );
   const url = await new Promise<string>((resolve, reject) => {

@@ -35,9 +35,10 @@ export async function install(dialect: DialectName = 'sqlite') {
         settings: { ...settings, RATE_LIMIT_PER_MINUTE: '1000000' },
         file,
       }),
-    async serve(more = {}) {
+    async serve(more = {}, fileBlocks?: number) {
       const server = await startServer({
         folder,
+        fileBlocks,
         settings: { ...settings, ...more },
       });
       onTestFinished(async () => void (await server.stop('SIGKILL')));
