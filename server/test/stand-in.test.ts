@@ -96,7 +96,7 @@ test('faults strike the next calls in order, and only a dropped reply does the w
   expect(await bookings()).toEqual([]);
 
   await order('drop-reply');
-  await expect(send()).rejects.toThrow('aborted');
+  await expect(send()).rejects.toThrow('socket hang up');
   expect(await bookings()).toEqual([(await send().expect(201)).body]);
 });
 
