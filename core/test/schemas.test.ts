@@ -30,6 +30,19 @@ test('any digits are read as digits', () => {
   ).toEqual([{ day: 0, open: '09:00', close: '00:00' }]);
 });
 
+test.each([
+  '15:30Z',
+  '18:30+03',
+  '18:30:00+0300',
+  '10:30:00.000000-05:00',
+  '10:30-05',
+])('an instant may have any offset, as in %s', (time) => {
+  expect(
+    parseInput(bookingRequest, { ...request, start: `2027-01-07T${time}` })
+      .value.start,
+  ).toBe(Date.UTC(2027, 0, 7, 15, 30));
+});
+
 test('a note holds 300 characters as a person counts them', () => {
   expect(
     parseInput(bookingRequest, { ...request, note: '👨‍👩‍👧‍👦'.repeat(300) }).valid,

@@ -91,10 +91,15 @@ export const clockTime = v.pipe(
 /** ISO 8601 with any offset, read as an `Instant`. */
 export const instant = v.pipe(
   figure,
-  v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/),
+  v.regex(
+    /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d(:?\d\d)?)$/,
+  ),
   // Date.parse would roll 30 February over into March.
   v.check((timestamp) => isRealDate(timestamp.slice(0, 10))),
-  v.transform((timestamp) => Date.parse(timestamp)),
+  // Nor does it read an offset of hours alone.
+  v.transform((timestamp) =>
+    Date.parse(timestamp.replace(/[+-]\d\d$/, '$&:00')),
+  ),
   v.number(),
 );
 
