@@ -36,8 +36,16 @@ export async function changeVenue(
   change: InferOutput<typeof venueChange>,
 ): Promise<OwnedVenue> {
   const { runtime, db, user } = context;
-  const { name, phone, hours, specialHours, acceptsQueue, paused, ...rest } =
-    change;
+  const {
+    name,
+    phone,
+    hours,
+    specialHours,
+    acceptsQueue,
+    active,
+    paused,
+    ...rest
+  } = change;
   const venue = await updateVenue(db, user.venueId, {
     ...rest,
     nameAr: name?.ar,
@@ -46,7 +54,8 @@ export async function changeVenue(
     hours: hours && JSON.stringify(hours),
     specialHours: specialHours && JSON.stringify(specialHours),
     acceptsQueue: flagIfGiven(acceptsQueue),
-    paused: flagIfGiven(paused),
+    // Of all that makes a venue inactive, only the pause is the owner's to change.
+    paused: flagIfGiven(paused ?? (active === undefined ? undefined : !active)),
   });
   await followHours(context, venue);
   return ownedVenueView(context, venue);

@@ -1,6 +1,7 @@
 import { LIMITS } from '@venue-booking/core';
 import { expect, test } from 'vitest';
 
+import { updateVenue } from '../models/venues';
 import { describeApi } from './support/api';
 import { confirmed, pending, send } from './support/bookings';
 import { outcome, tally } from './support/client';
@@ -78,6 +79,29 @@ describeApi("an owner's venue", (start) => {
 
     await venue.owner.patch('/business/venue', { paused: false }).expect(200);
     await pending(await api.user(), venue, '12:00');
+  });
+
+  test('setting "active" pauses and resumes, and lifts no suspension', async () => {
+    const api = await start();
+    const { id, owner } = await api.venue();
+    const setActive = async (active: boolean) =>
+      (await owner.patch('/business/venue', { active })).body;
+
+    expect(await setActive(false)).toMatchObject({
+      paused: true,
+      active: false,
+    });
+    expect(await setActive(true)).toMatchObject({
+      paused: false,
+      active: true,
+    });
+    await api.runtime.database.transaction((db) =>
+      updateVenue(db, id, { suspended: 1 }),
+    );
+    expect(await setActive(true)).toMatchObject({
+      suspended: true,
+      active: false,
+    });
   });
 
   test('bookings keep their terms when a service is changed or retired', async () => {

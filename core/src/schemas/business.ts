@@ -120,7 +120,7 @@ export const newVenue = v.object({
 export type NewVenue = v.InferOutput<typeof newVenue>;
 
 export const venueChange = v.partial(
-  v.object({ ...entries, paused: v.boolean() }),
+  v.object({ ...entries, paused: v.boolean(), active: v.boolean() }),
 );
 
 export const newInvitation = v.object({ phone });
