@@ -8,6 +8,7 @@ import { Refusal } from '../services/refusal';
 import { digest } from '../services/secrets';
 import { authenticate, bearerToken } from '../services/sessions';
 import { writeAsUser } from '../services/user-write';
+import { callerAddress } from './caller-address';
 import {
   parse,
   readBody,
@@ -43,10 +44,12 @@ export function dispatch(
   route: Route,
 ): RequestHandler {
   const { access, upload, status = 200 } = route;
+  // Also where no body is needed, so that a write never goes ahead on a broken or endless one.
+  const readsJson = route.method !== 'GET' && !upload;
 
   return async (request, response) => {
     const context = reading(runtime);
-    const address = request.ip ?? '';
+    const address = callerAddress(request);
     const token = bearerToken(request.headers.authorization);
     const user = token ? await authenticate(context, token) : null;
     // Photos are fetched without a session, so they would soon spend a carrier's shared allowance.
@@ -57,8 +60,8 @@ export function dispatch(
 
     const params = readParams(request);
     const query = route.query && parse(route.query, request.query);
-    const body =
-      route.body && parse(route.body, await readBody(request, response));
+    const json = readsJson && (await readBody(request, response));
+    const body = route.body && parse(route.body, json);
     const file = upload && (await readFile(request, response, upload));
     const prepared = file && (await upload.prepare(file));
     const input = { params, query, body, upload: prepared, address, token };

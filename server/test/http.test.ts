@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { randomText } from '../services/secrets';
 import { readSettings } from '../settings';
 import { describeApi } from './support/api';
 import { outcome } from './support/client';
@@ -52,6 +53,42 @@ describeApi('requests of any kind', (start) => {
     for (const path of ['/nowhere', '/venues/%00', '/bookings/a.b'])
       expect(outcome(await user.get(path))).toBe('404 not_found');
     expect((await user.get('/me')).body).toEqual(before);
+  });
+
+  test('a write that needs no body still refuses a broken or oversized one', async () => {
+    const user = await (await start()).user();
+    const signOut = async (text: string) =>
+      outcome(await user.post('/auth/sign-out').type('json').send(text));
+    expect(await signOut('{')).toBe('400 invalid_input');
+    expect(await signOut(JSON.stringify({ a: 'x'.repeat(1_000_000) }))).toBe(
+      '413 too_large',
+    );
+    expect(await signOut('{}')).toBe('204');
+  });
+
+  test('an IPv6 /64 counts as one address, and so does an IPv4 address in either spelling', async () => {
+    const { guest } = await start({ settings: { RATE_LIMIT_PER_MINUTE: '1' } });
+    const expected = {
+      '2001:db8:0:1::1': 200,
+      '2001:DB8::1:a:b:c:d': 429,
+      '2001:db8:0:2::1': 200,
+      '::ffff:192.0.2.1': 200,
+      '192.0.2.1': 429,
+      '::ffff:192.0.2.2': 200,
+    };
+    for (const [address, status] of Object.entries(expected))
+      expect(
+        (await guest.get('/config').set('X-Forwarded-For', address)).status,
+        address,
+      ).toBe(status);
+  });
+
+  test('a forwarded address may be any text', async () => {
+    const { guest } = await start();
+    await guest
+      .post('/auth/otp/request', { phone: '0501234567' })
+      .set('X-Forwarded-For', randomText(8000))
+      .expect(200);
   });
 
   test('the rate limit is per signed-in user, and otherwise per address', async () => {
