@@ -9,7 +9,7 @@ import {
   send,
   takenSlots,
 } from './support/bookings';
-import { outcome } from './support/client';
+import { outcome, tally } from './support/client';
 import { riyadh, TODAY } from './support/fixtures';
 
 describeApi('the booking flow', (start) => {
@@ -156,6 +156,58 @@ describeApi('the booking flow', (start) => {
       });
     expect(outcome(await accept('18:30'))).toBe('409 wrong_state');
     expect((await accept('19:15')).body.start).toBe(riyadh('19:15'));
+  });
+
+  test("staff never undo a colleague's proposal that they have not seen", async () => {
+    const api = await start();
+    const [venue, customer] = [await api.venue(), await api.user()];
+    const colleague = await api.colleague(venue.id);
+    const { id } = await pending(customer, venue, '17:00');
+    const path = `/staff/bookings/${id}`;
+    const propose = async (time: string, seenProposal: string | null) =>
+      outcome(
+        await venue.owner.post(`${path}/propose`, {
+          start: riyadh(time),
+          seenProposal,
+        }),
+      );
+    const decline = async (seenProposal: string | null) =>
+      outcome(await venue.owner.post(`${path}/decline`, { seenProposal }));
+
+    expect(await decline(riyadh('18:30'))).toBe('409 wrong_state');
+    await colleague
+      .post(`${path}/propose`, { start: riyadh('18:30'), seenProposal: null })
+      .expect(200);
+    for (const stale of [null, riyadh('18:00')]) {
+      expect(await propose('19:15', stale)).toBe('409 wrong_state');
+      expect(await decline(stale)).toBe('409 wrong_state');
+    }
+    expect((await customer.get(`/bookings/${id}`)).body.proposedStart).toBe(
+      riyadh('18:30'),
+    );
+
+    expect(await propose('19:15', `${TODAY}T18:30+03:00`)).toBe('200');
+    expect(await decline(riyadh('19:15'))).toBe('200');
+    expect(await notices(customer)).toEqual([
+      'proposed',
+      'proposed',
+      'declined',
+    ]);
+  });
+
+  test('of two staff who answer one request at once, one is refused', async () => {
+    const api = await start();
+    const venue = await api.venue();
+    const colleague = await api.colleague(venue.id);
+    const { id } = await pending(await api.user(), venue, '17:00');
+    const answers = await Promise.all([
+      venue.owner.post(`/staff/bookings/${id}/propose`, {
+        start: riyadh('18:30'),
+        seenProposal: null,
+      }),
+      colleague.post(`/staff/bookings/${id}/decline`, { seenProposal: null }),
+    ]);
+    expect(tally(answers)).toEqual({ 200: 1, '409 wrong_state': 1 });
   });
 
   test('a proposal must be a future minute inside the hours, with room', async () => {
