@@ -21,6 +21,8 @@ export interface Database {
   transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Only where several processes can serve one database. */
   openChannel?(listener: ChannelListener): Promise<Channel>;
+  /** Only where the log of recent writes is ours to keep. False while a reader, such as a backup, still needs it. */
+  emptyLog?(): Promise<boolean>;
   close(): Promise<void>;
 }
 

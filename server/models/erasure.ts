@@ -1,6 +1,7 @@
 import { type Instant, READY_REASONS } from '@venue-booking/core';
 import { sql } from 'kysely';
 
+import { advanceCounter } from './counters';
 import { deleteInvitations } from './invitations';
 import type { Db } from './tables';
 import { updateUser, type UserRow } from './users';
@@ -104,4 +105,5 @@ export async function eraseUser(
     staffSince: null,
     deletedAt: now,
   });
+  await advanceCounter(db, 'erasures');
 }

@@ -102,6 +102,17 @@ function switchToWal(file: Sqlite.Database, retries = 20): void {
   }
 }
 
+/** Gives way to a reader at once, as waiting for it would stall every request. */
+function truncateWal(file: Sqlite.Database): boolean {
+  const patience = file.pragma('busy_timeout', { simple: true });
+  file.pragma('busy_timeout = 0');
+  try {
+    return file.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
+  } finally {
+    file.pragma(`busy_timeout = ${patience}`);
+  }
+}
+
 /** Opens a file, or `:memory:`. */
 export function openSqlite(path: string): Database {
   const file = new Sqlite(path);
@@ -126,6 +137,8 @@ export function openSqlite(path: string): Database {
     dialect: 'sqlite',
     db,
     transaction: (work) => transaction(work).catch(classify),
+    // Holding the connection keeps this out of any transaction.
+    emptyLog: () => db.connection().execute(async () => truncateWal(file)),
     close: () => db.destroy(),
   };
 }

@@ -69,7 +69,7 @@ interface IdempotencyKeys {
 }
 
 interface Counters {
-  name: 'venues' | 'texts';
+  name: 'venues' | 'texts' | 'erasures';
   value: number;
 }
 

@@ -10,6 +10,7 @@ import type { Runtime } from './context';
 import { sendNudges } from './nudges';
 import { prune } from './pruning';
 import { endLeftovers } from './queue-line';
+import { wipeErased } from './wiping';
 
 /** Every process runs every job, so each must be safe to run twice at once. True asks to be run again for the next batch. */
 type Job = (runtime: Runtime) => Promise<boolean | void>;
@@ -20,6 +21,7 @@ const JOBS: Job[] = [
   endLeftovers,
   sendNudges,
   prune,
+  wipeErased,
 ];
 
 const PAUSE = 5 * SECOND;

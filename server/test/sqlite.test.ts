@@ -1,8 +1,11 @@
+import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
+import Sqlite from 'better-sqlite3';
 import { expect, test } from 'vitest';
 
+import { busyVenue } from './support/busy-venue';
 import { clientFor, outcome } from './support/client';
 import { install } from './support/installation';
 
@@ -46,4 +49,33 @@ test('a full disk gives 503 to writes, goes on serving reads, and loses nothing 
   expect((await clientFor(url, token).get('/me')).body.displayName).toBe(
     `Name ${saved}`,
   );
+});
+
+test('a deleted account leaves the files while serving, once no backup is reading them', async () => {
+  const here = await install();
+  const api = await here.api();
+  const { customer } = await busyVenue(api);
+  const [review, ...personal] = [
+    'ممتاز',
+    customer.phone,
+    'Noura',
+    'سارة',
+    'First visit',
+  ];
+  function onDisk() {
+    // Opening the files in this process would release SQLite's locks on them.
+    const bytes = execFileSync('cat', [here.file, `${here.file}-wal`], {
+      maxBuffer: Infinity,
+    });
+    return [review, ...personal].filter((text) => bytes.includes(text));
+  }
+
+  const backup = new Sqlite(here.file).exec('begin; select * from users');
+  await customer.delete('/me').expect(204);
+  await api.runJobs();
+  expect(onDisk()).toEqual([review, ...personal]);
+
+  backup.close();
+  await api.runJobs();
+  expect(onDisk()).toEqual([review]);
 });
