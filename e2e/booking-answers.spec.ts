@@ -1,8 +1,7 @@
+import { button, choice } from './support/controls';
 import {
   badge,
   bookingCard,
-  button,
-  choice,
   dayTile,
   deviceStorage,
   formPath,
@@ -89,7 +88,7 @@ test('the customer declines a proposal', async ({ open, standIn }) => {
   await expect(badge(page, 'Declined')).toBeVisible();
   await expect(history(page)).toHaveText([
     /You sent the request.*17:00/,
-    /The venue offered another time.*18:30/,
+    /The venue proposed another time.*18:30/,
     /You declined the new time/,
   ]);
   await expect(requestCard(inbox)).toHaveCount(0);

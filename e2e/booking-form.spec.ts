@@ -1,8 +1,7 @@
+import { button, choice } from './support/controls';
 import {
   badge,
   bookingCard,
-  button,
-  choice,
   dayTile,
   formPath,
   justBefore,

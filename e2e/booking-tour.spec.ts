@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 
-import { button, choice, formPath, RESTAURANT } from './support/customer';
+import { button, choice } from './support/controls';
+import { formPath, RESTAURANT } from './support/customer';
 import { inspect } from './support/inspect';
 import { expect, LOCALES, test } from './support/journey';
 import { everyDay, riyadh } from './support/stand-in';

@@ -43,14 +43,14 @@ for (const locale of LOCALES) {
     await inspect(page, 'map-card');
 
     await page.goto(`/venues/${sampleVenueId(1)}`);
-    await button(page, 'Take number', 'خذ رقمًا').waitFor();
+    await button(page, 'See the queue', 'عرض قائمة الانتظار').waitFor();
     await inspect(page, 'venue-queue');
 
     await page.setViewportSize({ width: 390, height: 1400 });
     await page.goto(`/venues/${sampleVenueId(2)}`);
     for (const [tab, name] of [
       ['services', say('Services', 'الخدمات')],
-      ['hours', say('Hours', 'الدوام')],
+      ['hours', say('Hours', 'ساعات العمل')],
       ['reviews', say('Reviews', 'التقييمات')],
     ]) {
       await page.getByRole('tab', { name }).click();

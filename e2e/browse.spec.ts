@@ -1,5 +1,5 @@
 import { threeVenues, venueCard } from './support/browsing';
-import { button } from './support/customer';
+import { button } from './support/controls';
 import { inspect } from './support/inspect';
 import { expect, test } from './support/journey';
 

@@ -1,12 +1,6 @@
+import { button, field, tab } from './support/controls';
 import { expect, test } from './support/journey';
-import {
-  button,
-  choosePhotos,
-  DESKTOP,
-  field,
-  photo,
-  tab,
-} from './support/website';
+import { choosePhotos, DESKTOP, photo } from './support/website';
 
 async function openPortal(open, standIn, path, device = {}) {
   const { venue, staff: owner } = await standIn.registerVenue();

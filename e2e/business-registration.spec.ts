@@ -1,16 +1,14 @@
+import { button, field, tab } from './support/controls';
 import { expect, signInOnScreen, test } from './support/journey';
 import { acceptRequest } from './support/staff';
 import {
-  button,
   chooseCity,
   choosePhotos,
   DESKTOP,
-  field,
   fillDetails,
   fillServices,
   next,
   photo,
-  tab,
 } from './support/website';
 
 const keptPhotos = (page) =>
@@ -153,6 +151,33 @@ test('the draft survives reloads and a 401, photos included', async ({
   const { hours, photos } = await owner.get('/business/venue');
   expect(hours.map(({ day }) => day)).toEqual([0, 2, 3, 4, 5, 6]);
   expect(photos).toHaveLength(2);
+});
+
+test('a reload while the first photos upload loses none and doubles none', async ({
+  open,
+  standIn,
+}) => {
+  const { owner, page } = await startWizard(open, standIn);
+  await fillDetails(page);
+  await reachLastStep(page);
+  await choosePhotos(page, [await photo(), await photo('hall.jpg')]);
+  await expect(button(page, 'Remove photo 2')).toBeVisible();
+
+  // The first photo reaches the server, and its answer never comes back.
+  const stored = new Promise((resolve) =>
+    page.route(
+      '**/api/business/photos',
+      async (route) => resolve(await route.fetch()),
+      { times: 1 },
+    ),
+  );
+  await button(page, 'Publish my venue').click();
+  expect((await stored).status()).toBe(201);
+  await page.reload();
+
+  await button(page, 'Start receiving requests').click();
+  await expect(page).toHaveURL('/staff');
+  expect((await owner.get('/business/venue')).photos).toHaveLength(2);
 });
 
 test('the draft and its photos leave with the person', async ({

@@ -1,7 +1,7 @@
+import { button } from './support/controls';
 import { inspect } from './support/inspect';
 import { expect, LOCALES, test } from './support/journey';
 import {
-  button,
   choosePhotos,
   DESKTOP,
   fillDetails,

@@ -1,4 +1,5 @@
-import { button, choice, shown } from './support/customer';
+import { button, choice } from './support/controls';
+import { shown } from './support/customer';
 import { expect, test } from './support/journey';
 
 test('a family member is added, edited and deleted under Profile', async ({
@@ -13,7 +14,7 @@ test('a family member is added, edited and deleted under Profile', async ({
   await button(page, 'Add family member').click();
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText([
-    'This is needed.',
+    'This is required.',
     'Choose how you are related.',
   ]);
   await page.getByLabel('Name', { exact: true }).fill(' Sara ');

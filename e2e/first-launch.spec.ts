@@ -1,5 +1,5 @@
 import { locatedAt, threeVenues, venueCard } from './support/browsing';
-import { button } from './support/customer';
+import { button } from './support/controls';
 import { inspect } from './support/inspect';
 import { expect, test } from './support/journey';
 
@@ -103,7 +103,7 @@ test('no fix gives a message, the picker and a retry', async ({
 
 for (const [locale, name, direction, back, welcome] of [
   ['en-GB', 'Palm Salon', 'ltr', 'Back', 'Book without phoning'],
-  ['ar-SA', 'صالون النخيل', 'rtl', 'رجوع', 'احجز دون اتصال هاتفي'],
+  ['ar-SA', 'صالون النخيل', 'rtl', 'رجوع', 'احجز دون مكالمات'],
 ]) {
   test(`a shared link opens its venue on a first visit in ${locale}`, async ({
     open,

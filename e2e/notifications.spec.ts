@@ -1,10 +1,8 @@
+import { button, tab } from './support/controls';
 import { inspect } from './support/inspect';
 import { expect, LOCALES, test as journey } from './support/journey';
 import { labWithLine } from './support/lab';
 import { riyadh } from './support/stand-in';
-
-const button = (page, name) => page.getByRole('button', { name });
-const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 
 /** Stands in for the browser's own alerts, which a page cannot otherwise be seen to raise. */
 function browserAlerts(permission) {

@@ -1,7 +1,6 @@
+import { deviceStorage } from './support/customer';
 import { inspect } from './support/inspect';
 import { expect, LOCALES, signInOnScreen, test } from './support/journey';
-
-const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 test('a guest signs in from Profile, gives a name, and leaves nothing behind on signing out', async ({
   open,
@@ -13,13 +12,13 @@ test('a guest signs in from Profile, gives a name, and leaves nothing behind on 
 
   await page.getByRole('button', { name: 'Add your name' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('alert')).toHaveText('This is needed.');
+  await expect(page.getByRole('alert')).toHaveText('This is required.');
   await page
     .getByRole('textbox', { name: 'Your name' })
     .fill('  Layla   Omar ');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Layla Omar')).toBeVisible();
-  await expect.poll(() => stored(page)).toContain('Layla Omar');
+  await expect.poll(() => deviceStorage(page)).toContain('Layla Omar');
   const token = await page.evaluate(() =>
     localStorage.getItem('session-token'),
   );
@@ -27,7 +26,7 @@ test('a guest signs in from Profile, gives a name, and leaves nothing behind on 
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText('You are browsing as a guest')).toBeVisible();
   await expect
-    .poll(() => stored(page))
+    .poll(() => deviceStorage(page))
     .not.toMatch(new RegExp(`Layla|501234567|${token}`));
   const me = await fetch(`${standIn.url}/api/me`, {
     headers: { Authorization: `Bearer ${token}` },

@@ -1,9 +1,8 @@
+import { button } from './support/controls';
 import { inspect } from './support/inspect';
 import { expect, LOCALES, signInOnScreen, test } from './support/journey';
 import { labWithLine, myNumber } from './support/lab';
 import { riyadh } from './support/stand-in';
-
-const button = (page, name) => page.getByRole('button', { name });
 
 for (const locale of LOCALES) {
   test(`a guest sees the line, takes a number through sign-in and follows it, in ${locale}`, async ({
@@ -28,7 +27,7 @@ for (const locale of LOCALES) {
     await held.click();
 
     for (let calls = 0; calls < 4; calls++) await lab.callNext();
-    await expect(myNumber(page)).toContainText(/it's your turn|حان دورك/);
+    await expect(myNumber(page)).toContainText(/it’s your turn|حان دورك/);
     await inspect(page, 'queue-called');
 
     await button(page, /Leave|مغادرة/).click();
@@ -114,6 +113,6 @@ test('with the hub down for a minute, polling shows the call once, and the socke
   expect(await page.evaluate(() => window.announcements)).toBe(1);
 
   await lab.callNext();
-  await expect(myNumber(page)).toContainText("Called: it's your turn");
+  await expect(myNumber(page)).toContainText('Called: it’s your turn');
   await expect.poll(() => hub.sent.join()).toContain('queueCalled');
 });

@@ -1,11 +1,10 @@
-import { button } from './support/customer';
+import { button, field } from './support/controls';
 import { inspect } from './support/inspect';
 import { expect, LOCALES, signInOnScreen, test } from './support/journey';
 import { riyadh } from './support/stand-in';
 
 const PHONE = '+966501234567';
 const REFUSALS = /Failed to load resource/;
-const field = (page, name) => page.getByRole('textbox', { name });
 
 async function askForCode(page, phone = '0501234567') {
   await field(page, 'Mobile number').fill(phone);
@@ -66,7 +65,7 @@ test('the Bookings tab and Take number say why, and go on to what was asked for'
   await expect(home.getByText('No upcoming bookings')).toBeVisible();
 
   const lab = await open(`/venues/${venue.id}`);
-  await button(lab, 'Take number').click();
+  await button(lab, 'See the queue').click();
   await expect(lab).toHaveURL(/queue/);
   await button(lab, 'Take number').click();
   await expect(lab.getByText('Sign in to take a number')).toBeVisible();
@@ -134,7 +133,7 @@ test('asking again too soon says how long to wait, and the first code still work
   const page = await open('/bookings', { expectedErrors: REFUSALS });
   await askForCode(page);
   await expect(page.getByRole('alert')).toHaveText(
-    'Too many tries. Try again in 30 seconds.',
+    'Too many attempts. Try again in 30 seconds.',
   );
   await inspect(page, 'sign-in-limit');
 
@@ -154,7 +153,7 @@ test('a 401 on Send leads to sign-in and back to the form as it was, and offline
     expectedErrors: REFUSALS,
   });
   await page.getByRole('button', { name: /^Haircut, .* at 11:00$/ }).click();
-  await field(page, 'Note for the venue').fill('Short on the sides');
+  await field(page, /^Note for the venue/).fill('Short on the sides');
 
   await page.context().setOffline(true);
   await expect(button(page, 'Send request')).toBeDisabled();
@@ -167,7 +166,7 @@ test('a 401 on Send leads to sign-in and back to the form as it was, and offline
   await expect(field(page, 'Mobile number')).toHaveValue(customer.phone);
   await signInOnScreen(page, standIn, customer.phone);
 
-  await expect(field(page, 'Note for the venue')).toHaveValue(
+  await expect(field(page, /^Note for the venue/)).toHaveValue(
     'Short on the sides',
   );
   await expect(page.getByRole('radio', { name: '11:00' })).toBeChecked();

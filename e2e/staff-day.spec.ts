@@ -1,8 +1,7 @@
+import { button } from './support/controls';
 import { expect, test } from './support/journey';
 import { confirmedBooking } from './support/scenes';
 import { everyDay, riyadh } from './support/stand-in';
-
-const button = (page, name) => page.getByRole('button', { name });
 
 test('the agenda offers complete, no-show and cancel only when each is allowed', async ({
   open,
@@ -163,7 +162,7 @@ test('the queue console gives numbers and calls them in turn', async ({
   await shows('Called next: 2');
   await button(page, 'Call next').click();
   await button(page, 'Finish number 2').click();
-  await expect(page.getByText('The line is empty')).toBeVisible();
+  await expect(page.getByText('The queue is empty')).toBeVisible();
 });
 
 test('what is over is folded away, but a visit left unmarked stays in view', async ({

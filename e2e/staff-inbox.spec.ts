@@ -1,3 +1,4 @@
+import { button } from './support/controls';
 import { expect, signInOnScreen, test } from './support/journey';
 import { colleagueOf } from './support/scenes';
 import {
@@ -44,6 +45,35 @@ test('staff answer the most urgent request first, by accepting or declining', as
   });
   await expect(page.getByText('All caught up')).toBeVisible();
   await expect(page).toHaveTitle(/^Inbox/);
+});
+
+test('a long inbox shows more on request, also after a failed try', async ({
+  open,
+  standIn,
+}) => {
+  const { venue, staff } = await standIn.registerVenue();
+  for (let day = 10; day <= 30; day++) {
+    const customer = await standIn.signIn({ name: `Guest ${day}` });
+    await customer.book(venue, `2027-01-${day} 17:00`);
+  }
+  const page = await open('/staff', {
+    as: staff,
+
+    expectedErrors: /ERR_FAILED/,
+  });
+  const cards = requestCard(page, 'Guest');
+  await expect(cards).toHaveCount(20);
+  await expect(page).toHaveTitle(/^\(21\) Inbox/);
+
+  await page.route(/cursor=/, (route) => route.abort(), { times: 1 });
+  await button(page, 'Show more').click();
+  await expect(page.getByText('could not be refreshed')).toBeVisible();
+  await button(page, 'Show more').click();
+  await expect(cards).toHaveCount(21);
+  await expect(button(page, 'Show more')).toBeHidden();
+
+  await acceptRequest(page, { person: 'Guest 30' });
+  await expect(cards).toHaveCount(20);
 });
 
 test('a proposal stays in view, and can be replaced and withdrawn', async ({

@@ -1,7 +1,7 @@
+import { button } from './support/controls';
 import {
   appSaved,
   bookingCard,
-  button,
   deviceStorage,
   readTicketCode,
   shown,

@@ -1,9 +1,7 @@
 import { sampleVenueId } from './support/browsing';
-import { button } from './support/customer';
+import { button, tab } from './support/controls';
 import { expect, test } from './support/journey';
 import { everyDay, riyadh } from './support/stand-in';
-
-const tab = (page, name) => page.getByRole('tab', { name });
 
 test('a guest sees the next free times, on the venue’s clock', async ({
   open,

@@ -35,7 +35,7 @@ export function AlertPermissionNotice(): ReactElement | null {
         <Button
           size="small"
           variant="outline"
-          label={t('notifications.openSettings')}
+          label={t('common.openSettings')}
           onPress={() => Linking.openSettings()}
         />
       )}

@@ -1,4 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+
+import { useFailureToast } from '@/hooks/use-failure-toast';
+import { failureOf, isInconclusive } from '@/services/api/failure';
 
 import { Button } from './button';
 import { Dialog } from './dialog';
@@ -10,21 +13,35 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   /** Says what is kept, as "Keep booking" does; a bare "Cancel" could mean either. */
   keepLabel: string;
-  busy?: boolean;
-  onConfirm(): void;
+  write(): Promise<unknown>;
   onClose(): void;
 }
 
-/** Asks before a write that cannot be undone. */
+/** Asks before a write that cannot be undone. It closes once the server has settled it, and otherwise stays for another try. */
 export function ConfirmDialog({
   title,
   message,
   confirmLabel,
   keepLabel,
-  busy,
-  onConfirm,
+  write,
   onClose,
 }: ConfirmDialogProps): ReactElement {
+  const toastFailure = useFailureToast();
+  const [busy, setBusy] = useState(false);
+
+  function handleFailure(error: unknown): void {
+    const failure = failureOf(error);
+    toastFailure(failure);
+    if (isInconclusive(failure) || failure.code === 'unauthorized')
+      setBusy(false);
+    else onClose();
+  }
+
+  function handleConfirm(): void {
+    setBusy(true);
+    write().then(onClose, handleFailure);
+  }
+
   return (
     <Dialog
       title={title}
@@ -38,7 +55,7 @@ export function ConfirmDialog({
             label={confirmLabel}
             busy={busy}
             needsConnection
-            onPress={onConfirm}
+            onPress={handleConfirm}
           />
         </>
       }

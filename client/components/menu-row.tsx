@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, space, type Tone, tones } from '@/theme';
+import { colors, space, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './icon';
+import { IconTile } from './icon-tile';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -24,12 +25,9 @@ export function MenuRow({
   trailing,
   ...rest
 }: MenuRowProps): ReactElement {
-  const { color, tint } = tones[tone];
   return (
     <Touchable style={styles.row} {...rest}>
-      <View style={[styles.square, { backgroundColor: tint }]}>
-        <Icon name={icon} color={color} />
-      </View>
+      <IconTile icon={icon} tone={tone} />
       <View style={styles.words}>
         <Text variant="cardTitle" userText>
           {label}
@@ -53,13 +51,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.disabled,
-  },
-  square: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.default,
   },
   words: { flex: 1 },
 });

@@ -1,11 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {
-  act,
-  fireEvent,
-  fireEventAsync,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { Linking } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -18,14 +12,11 @@ import {
   everyDay,
   HAIRCUT,
   launch,
+  press,
   riyadh,
   setOnline,
   standIn,
 } from './support/launch';
-
-async function press(name, role = 'button') {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
-}
 
 const formPath = (venue) => `/venues/${venue.id}/book/${venue.services[0].id}`;
 

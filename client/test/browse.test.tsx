@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { FlatList, Linking, Platform, Share } from 'react-native';
 
-import { launch, setOnline, standIn } from './support/launch';
+import { launch, press, setOnline, standIn } from './support/launch';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
@@ -14,10 +14,6 @@ jest.mock('expo-constants', () => ({
   default: { expoConfig: { extra: {} } },
 }));
 
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-}
 const nativeMap = () => screen.UNSAFE_getByType('MapView');
 
 const COAST_BARBER = {

@@ -23,8 +23,11 @@ jest.mock('@/app/customer/profile/privacy', () => ({
   },
 }));
 
-jest.mock('@/app/staff/screens', () => {
-  throw new Error('The bundle could not be fetched');
+const mockFetchBundle = jest.fn();
+
+jest.mock('@/app/later-screens', () => {
+  mockFetchBundle();
+  return jest.requireActual('@/app/later-screens');
 });
 
 const { get } = TurboModuleRegistry;
@@ -57,6 +60,19 @@ beforeEach(() => {
 
 afterEach(() => spies.forEach((spy) => spy.mockRestore()));
 
+// This comes first, as the screens stay loaded once they have been.
+test('without Firebase, a screen that fails to load offers a restart and the way back', async () => {
+  mockFetchBundle.mockImplementationOnce(() => {
+    throw new Error('The bundle could not be fetched');
+  });
+  await launch('/staff', { locale: 'ar' });
+  await screen.findByRole('button', { name: 'إعادة التشغيل' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'رجوع' }));
+  await screen.findByRole('tab', { name: 'الرئيسية' });
+  expect(getCrashlytics).not.toHaveBeenCalled();
+});
+
 test('a screen that crashes is reported without its message, and offers a restart', async () => {
   buildWithFirebase();
   await launch('/profile');
@@ -66,15 +82,6 @@ test('a screen that crashes is reported without its message, and offers a restar
   expect(Updates.reloadAsync).toHaveBeenCalledTimes(1);
   await waitFor(() => expect(recordError).toHaveBeenCalledTimes(1));
   expectNothingPersonal(jest.mocked(recordError).mock.lastCall[1]);
-});
-
-test('without Firebase, a screen that fails to load offers a restart and the way back', async () => {
-  await launch('/staff', { locale: 'ar' });
-  await screen.findByRole('button', { name: 'إعادة التشغيل' });
-
-  fireEvent.press(screen.getByRole('button', { name: 'رجوع' }));
-  await screen.findByRole('tab', { name: 'الرئيسية' });
-  expect(getCrashlytics).not.toHaveBeenCalled();
 });
 
 test("an uncaught error reaches Crashlytics' own handler without its message", async () => {

@@ -6,16 +6,11 @@ import { Linking } from 'react-native';
 import { locate } from '@/services/device/location';
 import { FIX_TIMEOUT } from '@/services/device/location-fix';
 
-import { coldStart, standIn } from './support/launch';
+import { coldStart, press, standIn } from './support/launch';
 
 const JEDDAH = { coords: { latitude: 21.55, longitude: 39.18 } };
 const permission = jest.mocked(Location.requestForegroundPermissionsAsync);
 const currentPosition = jest.mocked(Location.getCurrentPositionAsync);
-
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-}
 
 beforeEach(() => {
   permission.mockReset().mockResolvedValue({ granted: true });

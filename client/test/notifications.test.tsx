@@ -6,7 +6,7 @@ import { AccessibilityInfo, AppState, Linking, Platform } from 'react-native';
 import { onDeviceClock } from '@/services/clock';
 import { navigationRef } from '@/services/navigation';
 
-import { coldStart, launch, riyadh, standIn } from './support/launch';
+import { coldStart, launch, press, riyadh, standIn } from './support/launch';
 import { notificationCentre as phone } from './support/notification-centre';
 
 const ACCEPTED = 'Your request was accepted';
@@ -92,7 +92,7 @@ describe('an answer', () => {
     await answer('decline');
     await waitFor(() =>
       expect(titles()).toEqual([
-        'The venue suggests another time',
+        'The venue proposed another time',
         'Your request was declined',
       ]),
     );
@@ -167,9 +167,6 @@ describe('permission', () => {
   beforeEach(() => {
     phone.status = 'undetermined';
   });
-
-  const press = async (name) =>
-    fireEvent.press(await screen.findByRole('button', { name }));
 
   test('is asked for once a request is sent, and not before', async () => {
     const salma = await standIn.signIn({ name: 'Salma' });

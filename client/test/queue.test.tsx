@@ -1,12 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { SECOND } from '@venue-booking/core';
 
 import { retryDelay } from '@/services/live/hub';
 
-import { launch, setOnline, standIn } from './support/launch';
-
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+import { launch, press, setOnline, standIn } from './support/launch';
 
 test('a number is taken, called and served, and the screen follows each step', async () => {
   const { venue, staff } = await standIn.registerVenue({ acceptsQueue: true });
@@ -19,7 +16,7 @@ test('a number is taken, called and served, and the screen follows each step', a
   await callNext();
   await screen.findByText('Called: you are next');
   await callNext();
-  await screen.findByText("Called: it's your turn");
+  await screen.findByText('Called: it’s your turn');
   await callNext();
   await screen.findByText('Number 2 is no longer in the queue.');
 

@@ -10,15 +10,11 @@ import { confirmedBooking } from '../../e2e/support/scenes';
 import {
   coldStart,
   launch,
+  press,
   riyadh,
   setOnline,
   standIn,
 } from './support/launch';
-
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
 
 async function inboxWithRequest() {
   const { venue, staff } = await standIn.registerVenue();
@@ -168,7 +164,7 @@ describe('scanning', () => {
       granted: false,
       canAskAgain: false,
     });
-    await press('Allow it in Settings');
+    await press('Open settings');
     expect(Linking.openSettings).toHaveBeenCalled();
 
     await press('Open the agenda');

@@ -34,6 +34,11 @@ test('Arabic has its six plural forms', () => {
   ).toEqual(['لا ضيوف', 'ضيف واحد', 'ضيفان', '3 ضيوف', '11 ضيفًا', '100 ضيف']);
 });
 
+test('the Arabic dual is nominative in a duration, and genitive in a wait', () => {
+  expect(arabic.duration(122)).toBe('ساعتان ودقيقتان');
+  expect(arabic.timeLeft(122 * MINUTE)).toBe('ساعتين ودقيقتين');
+});
+
 test('a placeholder inside a user’s text stays text', () => {
   const label = isolate('%{total} $& {{total}}');
   expect(english.t('common.withBadge', { label, total: 2 })).toBe(

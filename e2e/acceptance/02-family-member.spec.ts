@@ -1,10 +1,5 @@
-import {
-  bookingCard,
-  button,
-  choice,
-  formPath,
-  sendRequest,
-} from '../support/customer';
+import { button, choice } from '../support/controls';
+import { bookingCard, formPath, sendRequest } from '../support/customer';
 import { expect, test } from '../support/journey';
 
 test('check 2: a booking for a new family member shows her name', async ({

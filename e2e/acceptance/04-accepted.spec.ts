@@ -1,9 +1,5 @@
-import {
-  badge,
-  bookingCard,
-  button,
-  readTicketCode,
-} from '../support/customer';
+import { button } from '../support/controls';
+import { badge, bookingCard, readTicketCode } from '../support/customer';
 import { expect, test } from '../support/journey';
 import { acceptRequest } from '../support/staff';
 

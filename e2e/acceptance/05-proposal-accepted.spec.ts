@@ -1,4 +1,5 @@
-import { badge, bookingCard, button } from '../support/customer';
+import { button } from '../support/controls';
+import { badge, bookingCard } from '../support/customer';
 import { expect, test } from '../support/journey';
 import { proposeTime } from '../support/staff';
 import { riyadh } from '../support/stand-in';

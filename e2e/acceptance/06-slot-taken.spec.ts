@@ -1,4 +1,5 @@
-import { choice, formPath } from '../support/customer';
+import { choice } from '../support/controls';
+import { formPath } from '../support/customer';
 import { expect, test } from '../support/journey';
 
 test('check 6: a confirmed slot is unavailable, and forcing it is "slot taken"', async ({

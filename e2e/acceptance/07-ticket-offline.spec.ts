@@ -1,6 +1,6 @@
+import { button } from '../support/controls';
 import {
   appSaved,
-  button,
   deviceStorage,
   readTicketCode,
   shown,

@@ -12,7 +12,7 @@ test('check 9: behind numbers 1 and 2 the user gets 3 with "2 ahead", and is cal
   const page = await open(`/venues/${lab.venue.id}`, {
     as: await standIn.signIn(),
   });
-  await page.getByRole('button', { name: 'Take number' }).click();
+  await page.getByRole('button', { name: 'See the queue' }).click();
   await expect(page.getByText('Now serving')).toBeVisible();
   await page.getByRole('button', { name: 'Take number' }).click();
   await expect(myNumber(page).getByText('3', { exact: true })).toBeVisible();

@@ -1,4 +1,5 @@
-import { bookingCard, button, choice } from '../support/customer';
+import { button, choice } from '../support/controls';
+import { bookingCard } from '../support/customer';
 import { expect, test } from '../support/journey';
 
 test('check 10: a review counts once, and a second is blocked', async ({

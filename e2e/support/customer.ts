@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 
+import { button, choice } from './controls';
 import { HAIRCUT } from './stand-in';
 
 /* What a customer does, on a page in English. */
@@ -20,13 +21,6 @@ export const RESTAURANT = {
 
 export const formPath = (venue) =>
   `/venues/${venue.id}/book/${venue.services[0].id}`;
-
-export const button = (page, name) =>
-  page.getByRole('button', { name, exact: true });
-
-/** A time, a person or a seating. */
-export const choice = (page, name) =>
-  page.getByRole('radio', { name, exact: true });
 
 export const dayTile = (page, day) =>
   page.getByRole('radio', { name: `, ${day}` });

@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import type { Venue } from '@venue-booking/core';
 
 /** Where the tests hold the server's clock: a Wednesday, 09:00 in Riyadh, 28 Rajab 1448. */
-export const NOW = '2027-01-06T06:00:00.000Z';
+const NOW = '2027-01-06T06:00:00.000Z';
 
 /** A time on Riyadh's clocks, as in `riyadh('2027-01-07 18:30')`. */
 export const riyadh = (dateAndTime: string) =>

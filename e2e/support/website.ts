@@ -1,14 +1,10 @@
 import sharp from 'sharp';
 
+import { button, field } from './controls';
+
 /* What an owner does on the business website. The names fit both languages. */
 
 export const DESKTOP = { width: 1280, height: 900 };
-
-export const button = (page, name) =>
-  page.getByRole('button', { name, exact: true });
-export const field = (page, name) =>
-  page.getByRole('textbox', { name, exact: true });
-export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 
 export const next = (page) => button(page, /^(Next|التالي)$/).click();
 

@@ -1,12 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/icon';
+import { type IconName } from '@/components/icon';
+import { IconTile } from '@/components/icon-tile';
 import { Stack } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { useAccent } from '@/hooks/use-accent';
-import { radius } from '@/theme';
 
 interface StepFrameProps {
   icon: IconName;
@@ -23,13 +21,10 @@ export function StepFrame({
   onBack,
   children,
 }: StepFrameProps): ReactElement {
-  const accent = useAccent();
   return (
     <Screen title={title} hideTitle onBack={onBack}>
       <Stack gap="sm" align="center">
-        <View style={[styles.emblem, { backgroundColor: accent.tint }]}>
-          <Icon name={icon} size={28} color={accent.color} />
-        </View>
+        <IconTile large icon={icon} />
         <Text variant="title" align="center" role="heading" aria-level={1}>
           {title}
         </Text>
@@ -41,13 +36,3 @@ export function StepFrame({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  emblem: {
-    width: 64,
-    height: 64,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
-});

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { Icon } from '@/components/icon';
+import { IconTile } from '@/components/icon-tile';
 import { Row, Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useDesktop } from '@/hooks/use-desktop';
@@ -73,9 +73,7 @@ export function Landing({ onStart }: { onStart(): void }): ReactElement {
       <Columns narrowest={220}>
         {BENEFITS.map(([benefit, icon]) => (
           <Card key={benefit} style={styles.benefit}>
-            <View style={styles.emblem}>
-              <Icon name={icon} color={tones.green.color} />
-            </View>
+            <IconTile icon={icon} />
             <Text variant="cardTitle" role="heading" aria-level={3}>
               {w(`landing.benefits.${benefit}.title`)}
             </Text>
@@ -116,12 +114,4 @@ const styles = StyleSheet.create({
   lead: { width: '100%', maxWidth: sizes.column },
   start: { paddingHorizontal: space.xxl },
   benefit: { flexGrow: 1 },
-  emblem: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.default,
-    backgroundColor: tones.green.tint,
-  },
 });

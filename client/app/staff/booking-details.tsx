@@ -16,7 +16,7 @@ import { useCall } from '@/hooks/use-call';
 import { useLanguage } from '@/hooks/use-language';
 import { colors, tones } from '@/theme';
 
-import { partyOf, personOf } from './booking-words';
+import { personOf } from './booking-words';
 
 interface BookingDetailsProps {
   booking: StaffBooking;
@@ -36,7 +36,7 @@ export function BookingDetails({
   const call = useCall();
   const { timeZone } = booking.venue;
   const person = personOf(booking, language);
-  const party = partyOf(booking, language);
+  const party = language.table(booking);
 
   return (
     <Stack>

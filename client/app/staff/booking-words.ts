@@ -4,20 +4,8 @@ import type { Language } from '@/services/language/language';
 
 /** Who is coming. */
 export function personOf(booking: StaffBooking, { t }: Language): string {
-  if (booking.customer.phone === null) return t('staff.booking.formerCustomer');
-  return (
-    booking.personName ?? booking.customer.name ?? t('staff.booking.unnamed')
-  );
-}
-
-/** "4 guests · Outdoor", for a table. */
-export function partyOf(
-  { partySize, seating }: StaffBooking,
-  { t }: Language,
-): string | null {
-  return partySize === null || seating === null
-    ? null
-    : `${t('terms.guests', { count: partySize })} · ${t(`terms.seating.${seating}`)}`;
+  if (booking.customer.phone === null) return t('terms.formerCustomer');
+  return booking.personName ?? booking.customer.name ?? t('terms.customer');
 }
 
 const CHANGES = {

@@ -1,12 +1,12 @@
 import { type QueueConsole, SECOND } from '@venue-booking/core';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
-import { Card } from '@/components/card';
 import { Dialog } from '@/components/dialog';
 import { Row, Stack } from '@/components/layout';
 import { QueryFallback } from '@/components/query-fallback';
+import { QueueFigure } from '@/components/queue-figure';
+import { RefreshFailure } from '@/components/refresh-failure';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useFailureToast } from '@/hooks/use-failure-toast';
@@ -17,9 +17,8 @@ import {
   useQueueConsoleQuery,
 } from '@/services/api/staff';
 import { tapFeedback } from '@/services/device/haptics';
-import { colors, space, tones } from '@/theme';
+import { colors } from '@/theme';
 
-import { RefreshFailure } from './refresh-failure';
 import { ScanButton } from './scan-button';
 
 /** A quick server answers between the two halves of a double tap, which would skip someone's turn. */
@@ -45,14 +44,17 @@ export function QueueConsoleScreen(): ReactElement {
       {queue ? (
         <Stack>
           <RefreshFailure query={query} />
-          <Figure
+          <QueueFigure
             main
-            label={t('staff.queue.nowServing')}
+            label={t('queue.nowServing')}
             value={queue.nowServing}
           />
           <Row wrap gap="md" align="stretch">
-            <Figure label={t('staff.queue.upNext')} value={upNextIn(queue)} />
-            <Figure label={t('staff.queue.waiting')} value={queue.waiting} />
+            <QueueFigure
+              label={t('staff.queue.upNext')}
+              value={upNextIn(queue)}
+            />
+            <QueueFigure label={t('queue.waiting')} value={queue.waiting} />
           </Row>
           {queue.waiting === 0 && queue.called.length === 0 && (
             <Text color={colors.muted} align="center">
@@ -64,31 +66,6 @@ export function QueueConsoleScreen(): ReactElement {
         <QueryFallback query={query} heights={[180, 96]} />
       )}
     </Screen>
-  );
-}
-
-interface FigureProps {
-  label: string;
-  value: number | null;
-  main?: boolean;
-}
-
-function Figure({ label, value, main }: FigureProps): ReactElement {
-  const color = main ? tones.green.color : undefined;
-  return (
-    <Card
-      accessible
-      role="status"
-      aria-label={`${label}: ${value ?? '–'}`}
-      style={[styles.figure, main ? styles.figureMain : styles.figureSide]}
-    >
-      <Text variant="lead" color={color} align="center">
-        {label}
-      </Text>
-      <Text variant={main ? 'display' : 'title'} color={color} align="center">
-        {value ?? '–'}
-      </Text>
-    </Card>
   );
 }
 
@@ -148,20 +125,10 @@ function Controls({ queue }: { queue: QueueConsole }): ReactElement {
             <Button grow label={t('staff.queue.done')} onPress={handleClose} />
           }
         >
-          <Figure main label={t('staff.queue.given')} value={given} />
+          <QueueFigure main label={t('staff.queue.given')} value={given} />
           <Text align="center">{t('staff.queue.givenHint')}</Text>
         </Dialog>
       )}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  figure: { gap: space.xs },
-  figureMain: {
-    paddingVertical: space.xxl,
-    borderColor: colors.mintBorder,
-    backgroundColor: tones.green.tint,
-  },
-  figureSide: { flexGrow: 1, minWidth: '45%' },
-});

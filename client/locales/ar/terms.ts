@@ -40,6 +40,8 @@ export const terms = {
     closed_then: 'المنشأة مغلقة في هذا الوقت',
     service_unavailable: 'هذه الخدمة غير متاحة حاليًا',
   },
+  customer: 'عميل',
+  formerCustomer: 'عميل سابق',
   guests: {
     zero: 'لا ضيوف',
     one: 'ضيف واحد',

@@ -1,6 +1,24 @@
 import type { Currency } from '@venue-booking/core';
 
-// Lengths of time follow a preposition or stand as labels, so the dual is in the genitive.
+const minutes = {
+  zero: '0 دقيقة',
+  one: 'دقيقة',
+  two: 'دقيقتين',
+  few: '%{count} دقائق',
+  many: '%{count} دقيقة',
+  other: '%{count} دقيقة',
+};
+
+const hours = {
+  zero: '0 ساعة',
+  one: 'ساعة',
+  two: 'ساعتين',
+  few: '%{count} ساعات',
+  many: '%{count} ساعة',
+  other: '%{count} ساعة',
+};
+
+// A wait follows a preposition, so its dual is in the genitive. A duration stands alone, in the nominative.
 export const units = {
   seconds: {
     zero: '0 ثانية',
@@ -10,22 +28,8 @@ export const units = {
     many: '%{count} ثانية',
     other: '%{count} ثانية',
   },
-  minutes: {
-    zero: '0 دقيقة',
-    one: 'دقيقة',
-    two: 'دقيقتين',
-    few: '%{count} دقائق',
-    many: '%{count} دقيقة',
-    other: '%{count} دقيقة',
-  },
-  hours: {
-    zero: '0 ساعة',
-    one: 'ساعة',
-    two: 'ساعتين',
-    few: '%{count} ساعات',
-    many: '%{count} ساعة',
-    other: '%{count} ساعة',
-  },
+  minutes,
+  hours,
   days: {
     zero: '0 يوم',
     one: 'يوم',
@@ -33,6 +37,10 @@ export const units = {
     few: '%{count} أيام',
     many: '%{count} يومًا',
     other: '%{count} يوم',
+  },
+  duration: {
+    minutes: { ...minutes, two: 'دقيقتان' },
+    hours: { ...hours, two: 'ساعتان' },
   },
   pair: '%{larger} و%{smaller}',
   metres: '%{distance} م',

@@ -28,9 +28,9 @@ export const bookingForm = {
   note: 'Note for the venue',
   summary: 'Summary',
   howItWorks:
-    'The venue will accept, decline or offer another time within 24 hours. You pay at the venue.',
+    'The venue will accept, decline or propose another time within 24 hours. You pay at the venue.',
   offerStays:
-    'The venue’s offer stays open until you send this request, which declines it.',
+    'The venue’s proposal stays open until you send this request, which declines it.',
   send: 'Send request',
   serviceGone: 'This service is no longer offered',
   otherServices: 'See the venue’s services',
@@ -68,7 +68,7 @@ export const booking = {
     request: 'You sent the request',
     accept: 'The venue confirmed your booking',
     decline: 'The venue declined your request',
-    propose: 'The venue offered another time',
+    propose: 'The venue proposed another time',
     accept_proposal: 'You accepted the new time',
     decline_proposal: 'You declined the new time',
     cancel: 'You cancelled',
@@ -86,10 +86,10 @@ export const booking = {
   acceptOffer: 'Accept new time',
   declineOffer: 'Decline',
   pickAnother: 'Pick another time',
-  offerTaken: 'Slot taken. Someone else has booked the offered time.',
+  offerTaken: 'Slot taken. Someone else has booked the proposed time.',
   declineTitle: 'Decline the new time?',
   declineMessage: 'This ends your request, and the venue will be told.',
-  keepOffer: 'Keep the offer',
+  keepOffer: 'Keep the proposal',
 
   cancelRequest: 'Cancel request',
   cancelBooking: 'Cancel booking',
@@ -132,7 +132,7 @@ export const review = {
 export const family = {
   title: 'Family members',
   empty: 'No family members yet',
-  emptyHint: 'Add the people you book for, and the venue will see their name.',
+  emptyHint: 'Add the people you book for, and the venue will see their names.',
   add: 'Add family member',
   editTitle: 'Edit family member',
   edit: 'Edit %{name}',

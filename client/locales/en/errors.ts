@@ -25,14 +25,14 @@ export const errors = {
   not_a_slot: 'That time cannot be booked. Please choose another.',
   ticket_not_valid: 'Ticket not valid here',
   key_reused: 'That did not go through. Try again.',
-  rate_limited: 'Too many tries. Try again in %{wait}.',
+  rate_limited: 'Too many attempts. Try again in %{wait}.',
   internal: 'Something went wrong on our side. Try again.',
   sms_failed: 'We could not send the text message. You can try again now.',
   unavailable: 'The service is unavailable for a moment. Try again shortly.',
 } as const;
 
 export const fieldErrors = {
-  required: 'This is needed.',
+  required: 'This is required.',
   invalid: 'This does not look right. Please check it.',
   too_short: 'This is too short.',
   too_long: 'This is too long.',

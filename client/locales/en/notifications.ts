@@ -4,13 +4,13 @@ export const notifications = {
   kinds: {
     accepted: 'Your request was accepted',
     declined: 'Your request was declined',
-    proposed: 'The venue suggests another time',
+    proposed: 'The venue proposed another time',
     expired: 'Your request has expired',
     cancelled: 'The venue cancelled your booking',
     reminder: 'Reminder: open your booking to check it before you go',
     requested: 'New booking request',
-    proposal_accepted: 'A customer accepted the time you offered',
-    proposal_declined: 'A customer declined the time you offered',
+    proposal_accepted: 'A customer accepted the time you proposed',
+    proposal_declined: 'A customer declined the time you proposed',
     queue_near: 'Number %{number}: your turn is near',
     queue_called: 'Number %{number} has been called',
   },
@@ -23,5 +23,4 @@ export const notifications = {
   allow: 'Allow alerts',
   blocked:
     'Alerts are turned off on this device. Updates still appear inside the app.',
-  openSettings: 'Open settings',
 } as const;

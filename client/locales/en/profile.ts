@@ -9,15 +9,13 @@ export const profile = {
   staffViewDetail: 'Answer requests and run your venue’s day',
   customerView: 'Switch to customer view',
   manageVenue: 'Manage your venue',
-  registerVenue: 'Register your business',
-  family: 'Family members',
-  notifications: 'Notifications',
+  registerVenue: 'Register your venue',
   notificationsDetail: 'Alerts and reminders. The badge always updates.',
   language: 'Language',
   digits: 'Arabic-Indic digits',
   signOut: 'Sign out',
   invitation: {
-    message: '%{venue} has invited you to join its staff.',
+    message: '%{venue} has invited you to join its team.',
     accept: 'Accept invitation',
     decline: 'Decline',
   },
@@ -37,7 +35,7 @@ export const profile = {
     },
     location: {
       title: 'Your location',
-      text: 'It is used to sort venues by distance. The server never stores or logs it.',
+      text: 'It is sent with each search to sort venues by distance, and the server never stores or logs it. Your last position, rounded to about 100 m, stays on this device.',
     },
     crashes: {
       title: 'Crash reports',

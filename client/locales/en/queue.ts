@@ -9,7 +9,7 @@ export const queue = {
     other: '%{count} ahead',
   },
   youAreNext: 'Called: you are next',
-  yourTurn: "Called: it's your turn",
+  yourTurn: 'Called: it’s your turn',
   invitation: 'Take a number now, and follow your turn from wherever you are.',
   keepOpen: 'Keep the app open, and we will tell you when your turn is near.',
   goToDesk: 'Please go to the desk and show this number.',

@@ -1,5 +1,4 @@
 export const staff = {
-  stale: 'This could not be refreshed, and may be out of date.',
   outsider: {
     title: 'You are not on a venue’s team',
     message:
@@ -23,14 +22,12 @@ export const staff = {
       noneHint: 'A time that you propose stays here until it is answered.',
     },
     answerWithin: 'Answer within %{time}',
-    offerEndsIn: 'Offer ends in %{time}',
+    offerEndsIn: 'Proposal ends in %{time}',
     answerSent: 'Your answer has been sent.',
     more: 'Show more',
   },
   booking: {
     title: 'Booking details',
-    unnamed: 'Customer',
-    formerCustomer: 'Former customer',
     call: 'Call %{name}',
     bookedBy: 'Booked by %{name} · %{phone}',
     askedFor: 'Asked for %{time}',
@@ -133,7 +130,7 @@ export const staff = {
     onePlace: 'It takes one place, as a booking does.',
     everyPlace: 'Nothing can be booked during this time.',
     from: 'From',
-    length: 'Length',
+    length: 'Duration',
     otherLength: 'Choose the end',
     until: 'Until',
     keepsBookings: {
@@ -168,20 +165,18 @@ export const staff = {
     refusedMessage:
       'Find the booking in the agenda and mark it as completed there.',
     openAgenda: 'Open the agenda',
-    openSettings: 'Allow it in Settings',
   },
   queue: {
     tab: 'Queue',
     title: 'Queue console',
-    nowServing: 'Now serving',
     upNext: 'Called next',
-    waiting: 'Waiting',
     callNext: 'Call next',
     finish: 'Finish number %{number}',
-    empty: 'The line is empty. Numbers appear here as people take them.',
+    empty: 'The queue is empty. Numbers appear here as people take them.',
     give: 'Give a number',
     given: 'Their number',
-    givenHint: 'Tell them this number. They are in the same line as everyone.',
+    givenHint:
+      'Tell them this number. They join the same queue as everyone else.',
     done: 'Done',
   },
 } as const;

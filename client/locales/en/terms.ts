@@ -40,5 +40,7 @@ export const terms = {
     closed_then: 'We are closed at that time',
     service_unavailable: 'This service is not available at the moment',
   },
+  customer: 'Customer',
+  formerCustomer: 'Former customer',
   guests: { one: '1 guest', other: '%{count} guests' },
 } as const;

@@ -30,7 +30,7 @@ export async function rememberUser(
   if (answer) dispatch(userReceived(answer.data));
 }
 
-export const accountsApi = api.injectEndpoints({
+const accountsApi = api.injectEndpoints({
   endpoints: (build) => ({
     requestCode: build.mutation<CodeSent, { phone: string; locale: Locale }>({
       query: (body) => ({ url: '/auth/otp/request', method: 'POST', body }),

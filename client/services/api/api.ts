@@ -1,7 +1,8 @@
-import { createApi } from '@reduxjs/toolkit/query/react';
-import type { Page } from '@venue-booking/core';
+import { createApi, type FetchArgs } from '@reduxjs/toolkit/query/react';
+import { LIMITS, type Page } from '@venue-booking/core';
 
 import { baseQuery } from './base-query';
+import type { Failure } from './failure';
 
 /** What a query shows, so that a write or a hub event can have it fetched again. */
 export const TAGS = [
@@ -38,4 +39,26 @@ export function itemsOf<Item>(
   list: { pages: Page<Item>[] } | undefined,
 ): Item[] {
   return list?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/** For a `queryFn` that needs the whole of a list: its last page, holding the items of all. */
+export async function everyPage<List extends Page<unknown>>(
+  send: (request: FetchArgs) => ReturnType<typeof baseQuery>,
+  url: string,
+  filter: Record<string, string>,
+): Promise<{ data: List } | { error: Failure }> {
+  const items: unknown[] = [];
+  let page: List | undefined;
+  do {
+    const params = {
+      ...filter,
+      limit: LIMITS.largestPage,
+      cursor: page?.nextCursor,
+    };
+    const { data, error } = await send({ url, params });
+    if (error) return { error };
+    page = data as List;
+    items.push(...page.items);
+  } while (page.nextCursor);
+  return { data: { ...page, items } };
 }

@@ -3,7 +3,6 @@ import {
   type Booking,
   type BookingPage,
   type IsoInstant,
-  LIMITS,
   type Review,
 } from '@venue-booking/core';
 import type { bookingRequest, newReview } from '@venue-booking/core/schemas';
@@ -17,7 +16,7 @@ import {
   withBooking,
 } from '@/services/store/tickets';
 
-import { api, byCursor, type Cursor } from './api';
+import { api, byCursor, type Cursor, everyPage } from './api';
 
 export type NewBooking = InferInput<typeof bookingRequest>;
 
@@ -50,24 +49,8 @@ const queries = api.injectEndpoints({
   endpoints: (build) => ({
     /** Every page at once, as each ticket among them must reach the device. */
     upcomingBookings: build.query<BookingPage, void>({
-      async queryFn(_argument, _context, _options, send) {
-        const items: Booking[] = [];
-        let page: BookingPage | undefined;
-        do {
-          const { data, error } = await send({
-            url: '/bookings',
-            params: {
-              tab: 'upcoming',
-              limit: LIMITS.largestPage,
-              cursor: page?.nextCursor,
-            },
-          });
-          if (error) return { error };
-          page = data as BookingPage;
-          items.push(...page.items);
-        } while (page.nextCursor);
-        return { data: { ...page, items } };
-      },
+      queryFn: (_argument, _context, _options, send) =>
+        everyPage<BookingPage>(send, '/bookings', { tab: 'upcoming' }),
       providesTags: ['Bookings'],
       onQueryStarted: onAnswer<BookingPage>(({ items }, dispatch) =>
         dispatch(upcomingReceived(items)),

@@ -1,8 +1,6 @@
 import {
-  LIMITS,
   type OwnedVenue,
   type Service,
-  type StaffBooking,
   type StaffBookingPage,
   type Team,
   type Venue,
@@ -20,7 +18,7 @@ import {
   userReceived,
 } from '@/services/store/session';
 
-import { api, type Cursor } from './api';
+import { api, everyPage } from './api';
 
 export type VenueChange = InferOutput<typeof venueChange>;
 
@@ -82,26 +80,11 @@ export const businessApi = api.injectEndpoints({
       invalidatesTags: ['Venues'],
     }),
     /** Every booking that holds a place, from all of the list's pages. */
-    heldBookings: build.query<StaffBooking[], void>({
-      async queryFn(_argument, _context, _options, send) {
-        const bookings: StaffBooking[] = [];
-        let cursor: Cursor = null;
-        do {
-          const { data, error } = await send({
-            url: '/staff/bookings',
-            params: {
-              status: 'pending,confirmed',
-              limit: LIMITS.largestPage,
-              cursor: cursor ?? undefined,
-            },
-          });
-          if (error) return { error };
-          const page = data as StaffBookingPage;
-          bookings.push(...page.items);
-          cursor = page.nextCursor;
-        } while (cursor);
-        return { data: bookings };
-      },
+    heldBookings: build.query<StaffBookingPage, void>({
+      queryFn: (_argument, _context, _options, send) =>
+        everyPage<StaffBookingPage>(send, '/staff/bookings', {
+          status: 'pending,confirmed',
+        }),
       providesTags: ['StaffBookings'],
     }),
     team: build.query<Team, void>({

@@ -1,4 +1,5 @@
 import {
+  type Booking,
   type FieldCode,
   type Locale,
   READY_REASONS,
@@ -34,6 +35,15 @@ export function createLanguage(locale: Locale, arabicDigits: boolean) {
 
     address: (venue: Pick<VenueRef, 'address' | 'addressAr'>): string =>
       (locale === 'ar' && venue.addressAr) || venue.address,
+
+    /** "4 guests · Outdoor", or null when the booking is not for a table. */
+    table: ({
+      partySize,
+      seating,
+    }: Pick<Booking, 'partySize' | 'seating'>): string | null =>
+      partySize === null || seating === null
+        ? null
+        : `${t('terms.guests', { count: partySize })} · ${t(`terms.seating.${seating}`)}`,
 
     /** A ready reason in the reader's language, or else the venue's own words. */
     reason(reason: string): string {

@@ -23,14 +23,20 @@ export function quantityFormats(locale: Locale, t: T) {
   }
 
   /** "1 hr 30 min" */
-  function duration(totalMinutes: number): string {
-    const hours = t('units.hours', { count: Math.floor(totalMinutes / 60) });
-    const minutes = t('units.minutes', { count: totalMinutes % 60 });
+  function hoursAndMinutes(
+    totalMinutes: number,
+    forms: 'units' | 'units.duration',
+  ): string {
+    const hours = t(`${forms}.hours`, { count: Math.floor(totalMinutes / 60) });
+    const minutes = t(`${forms}.minutes`, { count: totalMinutes % 60 });
     if (totalMinutes < 60) return minutes;
     return totalMinutes % 60 === 0
       ? hours
       : t('units.pair', { larger: hours, smaller: minutes });
   }
+
+  const duration = (minutes: number): string =>
+    hoursAndMinutes(minutes, 'units.duration');
 
   /** A wait or the time left, no more exactly than its size deserves. */
   function timeLeft(milliseconds: number): string {
@@ -39,7 +45,7 @@ export function quantityFormats(locale: Locale, t: T) {
         count: Math.max(1, Math.ceil(milliseconds / SECOND)),
       });
     if (milliseconds < 3 * HOUR)
-      return duration(Math.ceil(milliseconds / MINUTE));
+      return hoursAndMinutes(Math.ceil(milliseconds / MINUTE), 'units');
     if (milliseconds < 2 * DAY)
       return t('units.hours', { count: Math.floor(milliseconds / HOUR) });
     return t('units.days', { count: Math.floor(milliseconds / DAY) });

@@ -1,6 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { App } from '@/app/app';
@@ -41,6 +47,12 @@ export async function launch(
   await AsyncStorage.setItem(key, value);
   await tokenVault.write(person?.token ?? null);
   await coldStart(path);
+}
+
+/** Waits for a control and presses it, without waiting for what the press sets off. */
+export async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
 }
 
 export function setOnline(isInternetReachable) {

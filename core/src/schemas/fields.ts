@@ -57,7 +57,7 @@ function readNumber(value: number | string): number {
 }
 
 /** A number, or a string that spells one in any digits. */
-export function decimal(min: number, max: number) {
+function decimal(min: number, max: number) {
   return v.pipe(
     v.union([v.number(), v.pipe(v.string(), v.nonEmpty())]),
     v.transform(readNumber),

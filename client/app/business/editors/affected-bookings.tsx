@@ -14,6 +14,7 @@ import { Button } from '@/components/button';
 import { DualDate } from '@/components/dual-date';
 import { Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
+import { RetryNotice } from '@/components/retry-notice';
 import { Text } from '@/components/text';
 import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
@@ -42,10 +43,13 @@ export function AffectedBookings({
   const now = useNow();
   const query = useHeldBookingsQuery(undefined, { skip: !useUser()?.isOwner });
   const [showAll, setShowAll] = useState(false);
-  if (query.isError) return <Notice message={w('affected.failed')} />;
+  if (query.isError)
+    return (
+      <RetryNotice message={w('affected.failed')} onRetry={query.refetch} />
+    );
   if (!query.data) return null;
 
-  const concerned = query.data.flatMap((booking) => {
+  const concerned = query.data.items.flatMap((booking) => {
     const start = Date.parse(booking.start);
     const date = localDateAt(start, schedule.timeZone);
     const end = Date.parse(booking.end);

@@ -21,10 +21,11 @@ import { useWatch } from 'react-hook-form';
 
 import { ChoiceField } from '@/components/choice-field';
 import { Field } from '@/components/field';
+import { FormDialog } from '@/components/form-dialog';
 import { SpecialHoursDates } from '@/components/opening-hours';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 
-import { FormDialog } from '../parts/form-dialog';
+import { FormBody } from '../parts/form-body';
 import { useWords } from '../use-words';
 import { AffectedBookings } from './affected-bookings';
 import { DateField, HijriDayField } from './range-fields';
@@ -93,45 +94,47 @@ export function SpecialHoursDialog({
       save={(saved) => onSave(listWith(saved))}
       onClose={onClose}
     >
-      <ChoiceField
-        label={w('special.calendar')}
-        choices={CALENDARS.map((value) => ({
-          value,
-          label: w(`special.${value}`),
-        }))}
-        value={typed.calendar}
-        onChange={handleCalendar}
-      />
-      {ENDS.map((end) =>
-        typed.calendar === 'hijri' ? (
-          <HijriDayField key={end} end={end} />
-        ) : (
-          <DateField key={end} end={end} today={today} />
-        ),
-      )}
-      {typed.calendar === 'hijri' && (
-        <Field label={w('special.next')}>
-          <SpecialHoursDates special={typed} today={today} />
-        </Field>
-      )}
-      <ChoiceField
-        label={w('special.pattern')}
-        choices={HOURS_PATTERNS.map((value) => ({
-          value,
-          label: w(`special.patterns.${value}`),
-        }))}
-        value={typed.pattern}
-        onChange={handlePattern}
-      />
-      {typed.pattern !== 'closed' && (
-        <WeekEditor daily={typed.pattern === 'daily'} />
-      )}
-      {parsed.valid && (
-        <AffectedBookings
-          schedule={{ ...schedule, specialHours: listWith(parsed.value) }}
-          range={parsed.value}
+      <FormBody form={form}>
+        <ChoiceField
+          label={w('special.calendar')}
+          choices={CALENDARS.map((value) => ({
+            value,
+            label: w(`special.${value}`),
+          }))}
+          value={typed.calendar}
+          onChange={handleCalendar}
         />
-      )}
+        {ENDS.map((end) =>
+          typed.calendar === 'hijri' ? (
+            <HijriDayField key={end} end={end} />
+          ) : (
+            <DateField key={end} end={end} today={today} />
+          ),
+        )}
+        {typed.calendar === 'hijri' && (
+          <Field label={w('special.next')}>
+            <SpecialHoursDates special={typed} today={today} />
+          </Field>
+        )}
+        <ChoiceField
+          label={w('special.pattern')}
+          choices={HOURS_PATTERNS.map((value) => ({
+            value,
+            label: w(`special.patterns.${value}`),
+          }))}
+          value={typed.pattern}
+          onChange={handlePattern}
+        />
+        {typed.pattern !== 'closed' && (
+          <WeekEditor daily={typed.pattern === 'daily'} />
+        )}
+        {parsed.valid && (
+          <AffectedBookings
+            schedule={{ ...schedule, specialHours: listWith(parsed.value) }}
+            range={parsed.value}
+          />
+        )}
+      </FormBody>
     </FormDialog>
   );
 }

@@ -2,13 +2,13 @@ import { LIMITS, localDateAt, type SpecialHours } from '@venue-booking/core';
 import { type ReactElement, useState } from 'react';
 
 import { Chip } from '@/components/chip';
+import { ConfirmDialog } from '@/components/confirm-dialog';
 import { Field } from '@/components/field';
 import { Row } from '@/components/layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
 
 import { Panel } from '../parts/panel';
-import { RemovalDialog } from '../parts/removal-dialog';
 import { useWords } from '../use-words';
 import { RamadanPrompt, type SpecialHoursEditing } from './ramadan-prompt';
 import { SpecialHoursCard } from './special-hours-card';
@@ -83,10 +83,12 @@ export function SpecialHoursPanel({
         />
       )}
       {removing && (
-        <RemovalDialog
+        <ConfirmDialog
           title={w('special.removeTitle')}
           message={w('special.removeText')}
-          remove={() =>
+          confirmLabel={w('remove')}
+          keepLabel={w('keep')}
+          write={() =>
             onSave(specialHours.filter((other) => other !== removing))
           }
           onClose={() => setRemoving(undefined)}

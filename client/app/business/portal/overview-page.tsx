@@ -2,14 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useTransition } from 'react';
 
 import { Button } from '@/components/button';
-import { Row, Stack } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Tag } from '@/components/tag';
-import { Text } from '@/components/text';
-import { VenuePhoto } from '@/components/venue-photo';
+import { VenueHeading } from '@/components/venue-heading';
 import { useFailureToast } from '@/hooks/use-failure-toast';
-import { useLanguage } from '@/hooks/use-language';
-import { colors } from '@/theme';
 
 import { RamadanPrompt } from '../editors/ramadan-prompt';
 import { InboxButton } from '../parts/inbox-button';
@@ -46,7 +43,6 @@ function PauseButton({ paused }: { paused: boolean }): ReactElement {
 }
 
 export function OverviewPage({ venue }: PageProps): ReactElement {
-  const { locale, address } = useLanguage();
   const w = useWords();
   const navigation = useNavigation();
   const save = useSaveVenue();
@@ -56,18 +52,12 @@ export function OverviewPage({ venue }: PageProps): ReactElement {
   return (
     <>
       <Panel>
-        <Row gap="lg">
-          <VenuePhoto venue={venue} />
-          <Stack fill gap="xs">
+        <VenueHeading
+          venue={venue}
+          tag={
             <Tag tone={STATUS_TONES[status]} label={w(`overview.${status}`)} />
-            <Text variant="section" userText>
-              {venue.name[locale]}
-            </Text>
-            <Text color={colors.muted} userText>
-              {address(venue)}
-            </Text>
-          </Stack>
-        </Row>
+          }
+        />
         {status !== 'live' && (
           <Notice
             tone={STATUS_TONES[status]}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { ConfirmDialog } from '@/components/confirm-dialog';
 import { serverUrl } from '@/services/api/address';
 import { useRemovePhotoMutation } from '@/services/api/business';
 
@@ -8,7 +9,6 @@ import { PhotoPicker } from '../editors/photo-picker';
 import { UploadList } from '../editors/upload-list';
 import { useUploads } from '../editors/use-uploads';
 import { Panel } from '../parts/panel';
-import { RemovalDialog } from '../parts/removal-dialog';
 import { useWords } from '../use-words';
 import type { PageProps } from './venue-form';
 
@@ -34,10 +34,12 @@ export function PhotosPage({ venue: { photos } }: PageProps): ReactElement {
         onChoose={uploads.send}
       />
       {removing && (
-        <RemovalDialog
+        <ConfirmDialog
           title={w('photos.removeTitle')}
           message={w('photos.removeText')}
-          remove={() => removePhoto(removing).unwrap()}
+          confirmLabel={w('remove')}
+          keepLabel={w('keep')}
+          write={() => removePhoto(removing).unwrap()}
           onClose={() => setRemoving(undefined)}
         />
       )}

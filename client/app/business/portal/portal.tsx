@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Stack } from '@/components/layout';
 import { QueryFallback } from '@/components/query-fallback';
+import { RefreshFailure } from '@/components/refresh-failure';
 import { Text } from '@/components/text';
 import { useDesktop } from '@/hooks/use-desktop';
 import { useOwnedVenueQuery } from '@/services/api/business';
@@ -61,6 +62,7 @@ export function Portal(): ReactElement {
                 <Text variant="title" role="heading" aria-level={2}>
                   {w(`pages.${name}`)}
                 </Text>
+                <RefreshFailure query={query} />
                 <Page venue={venue} />
               </ScrollView>
             )}

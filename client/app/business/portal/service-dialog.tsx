@@ -3,6 +3,7 @@ import { serviceForm, typedServiceOf } from '@venue-booking/core/forms';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { FormDialog } from '@/components/form-dialog';
 import { Text } from '@/components/text';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useSaveServiceMutation } from '@/services/api/business';
@@ -10,7 +11,7 @@ import { useSaveServiceMutation } from '@/services/api/business';
 import { CurrencyField } from '../editors/region-fields';
 import { ServiceFields } from '../editors/service-fields';
 import { BLANK_SERVICE } from '../editors/suggestions';
-import { FormDialog } from '../parts/form-dialog';
+import { FormBody } from '../parts/form-body';
 import { useWords } from '../use-words';
 import type { PageProps } from './venue-form';
 
@@ -46,9 +47,11 @@ export function ServiceDialog({
       save={(values) => saveService({ ...values, id: service?.id }).unwrap()}
       onClose={onClose}
     >
-      <ServiceFields currency={currency} />
-      <CurrencyField />
-      {service && <Text variant="caption">{w('services.editNote')}</Text>}
+      <FormBody form={form}>
+        <ServiceFields currency={currency} />
+        <CurrencyField />
+        {service && <Text variant="caption">{w('services.editNote')}</Text>}
+      </FormBody>
     </FormDialog>
   );
 }

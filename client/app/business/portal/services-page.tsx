@@ -3,6 +3,7 @@ import { capacityForm } from '@venue-booking/core/forms';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/button';
+import { ConfirmDialog } from '@/components/confirm-dialog';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
@@ -12,7 +13,6 @@ import { useRetireServiceMutation } from '@/services/api/business';
 
 import { CapacityFields } from '../editors/capacity-fields';
 import { Panel } from '../parts/panel';
-import { RemovalDialog } from '../parts/removal-dialog';
 import { ServiceCard } from '../parts/service-card';
 import { useWords } from '../use-words';
 import { ServiceDialog } from './service-dialog';
@@ -92,11 +92,12 @@ export function ServicesPage({ venue }: PageProps): ReactElement {
         />
       )}
       {retiring && (
-        <RemovalDialog
+        <ConfirmDialog
           title={w('services.retireTitle')}
           message={w('services.retireText', named(retiring))}
           confirmLabel={w('services.retire')}
-          remove={() => retire(retiring.id).unwrap()}
+          keepLabel={w('keep')}
+          write={() => retire(retiring.id).unwrap()}
           onClose={() => setRetiring(undefined)}
         />
       )}

@@ -2,9 +2,11 @@ import { isolate, leftToRight, type Team } from '@venue-booking/core';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Card } from '@/components/card';
+import { ConfirmDialog } from '@/components/confirm-dialog';
 import { IconButton } from '@/components/icon-button';
 import { Row, Stack } from '@/components/layout';
 import { QueryFallback } from '@/components/query-fallback';
+import { RefreshFailure } from '@/components/refresh-failure';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { useFailureToast } from '@/hooks/use-failure-toast';
@@ -15,7 +17,6 @@ import {
 import { colors } from '@/theme';
 
 import { Panel } from '../parts/panel';
-import { RemovalDialog } from '../parts/removal-dialog';
 import { useWords } from '../use-words';
 import { InvitationForm } from './invitation-form';
 
@@ -65,7 +66,11 @@ export function TeamPage(): ReactElement {
   return (
     <>
       <Panel lead={w('team.lead')}>
-        {!query.data && <QueryFallback query={query} heights={[80, 80]} />}
+        {query.data ? (
+          <RefreshFailure query={query} />
+        ) : (
+          <QueryFallback query={query} heights={[80, 80]} />
+        )}
         {query.data?.members.map((member) => (
           <PersonCard
             key={member.id}
@@ -75,7 +80,7 @@ export function TeamPage(): ReactElement {
             {!member.isOwner && (
               <IconButton
                 icon="user-minus"
-                label={w('removeNamed', { name: nameOf(member) })}
+                label={w('team.removeNamed', { name: nameOf(member) })}
                 onPress={() => setRemoving(member)}
               />
             )}
@@ -100,11 +105,13 @@ export function TeamPage(): ReactElement {
       </Panel>
 
       {removing && (
-        <RemovalDialog
+        <ConfirmDialog
           title={w('team.removeTitle')}
           message={w('team.removeText', { name: nameOf(removing) })}
+          confirmLabel={w('team.remove')}
           keepLabel={w('team.keep')}
-          remove={() =>
+
+          write={() =>
             removeFromTeam({ list: 'members', id: removing.id }).unwrap()
           }
           onClose={() => setRemoving(undefined)}

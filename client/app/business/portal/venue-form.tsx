@@ -7,6 +7,7 @@ import { Button } from '@/components/button';
 import { Row } from '@/components/layout';
 import { LeaveGuard } from '@/components/leave-guard';
 import { Text } from '@/components/text';
+import { useLanguage } from '@/hooks/use-language';
 import type { SchemaForm } from '@/hooks/use-schema-form';
 import {
   useChangeVenueMutation,
@@ -42,6 +43,7 @@ export function VenueForm<Input extends FieldValues>({
   form,
   children,
 }: VenueFormProps<Input>): ReactElement {
+  const { t } = useLanguage();
   const w = useWords();
   const save = useSaveVenue();
   const { isDirty, isSubmitting } = form.formState;
@@ -67,7 +69,7 @@ export function VenueForm<Input extends FieldValues>({
           />
         </Row>
       </div>
-      <LeaveGuard title={w('leave')} unsent={isDirty} />
+      <LeaveGuard title={t('common.leave.unsaved')} unsent={isDirty} />
     </>
   );
 }

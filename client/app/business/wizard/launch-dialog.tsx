@@ -15,7 +15,7 @@ import { useUploads } from '../editors/use-uploads';
 import { VenueLink } from '../parts/venue-link';
 import { useWords } from '../use-words';
 
-/** Opens the new venue's inbox, and over it gives the link while the draft's photos go up. */
+/** Gives the new venue's link while the draft's photos go up. The inbox waits for them, so that a reload comes back here. */
 export function LaunchDialog({ venueId }: { venueId: string }): ReactElement {
   const w = useWords();
   const dispatch = useAppDispatch();
@@ -23,15 +23,15 @@ export function LaunchDialog({ venueId }: { venueId: string }): ReactElement {
   const uploads = useUploads(draftPhotos.remove);
   const uploading = uploads.list.some(({ failure }) => !failure);
 
-  const launch = useEffectEvent(async () => {
-    navigation.navigate('Staff', { screen: 'Inbox' });
-    (await draftPhotos.read()).forEach(uploads.send);
-  });
-  useEffect(() => void launch(), []);
+  const sendPhotos = useEffectEvent(async () =>
+    (await draftPhotos.read()).forEach(uploads.send),
+  );
+  useEffect(() => void sendPhotos(), []);
 
   function handleClose(): void {
-    if (uploading) showToast('info', w('wizard.stillUploading'));
-    else dispatch(draftFinished());
+    if (uploading) return showToast('info', w('wizard.stillUploading'));
+    dispatch(draftFinished());
+    navigation.navigate('Staff', { screen: 'Inbox' });
   }
 
   return (

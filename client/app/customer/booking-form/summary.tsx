@@ -17,7 +17,6 @@ import { useLanguage } from '@/hooks/use-language';
 import { useUser } from '@/hooks/use-session';
 import { colors, tones } from '@/theme';
 
-import { describeTable } from '../bookings/wording';
 import { type RequestControl, tableOf } from './request-form';
 
 interface ChoiceProps {
@@ -36,7 +35,7 @@ export function Summary({
   control: RequestControl;
   family: FamilyMember[];
 }): ReactElement {
-  const { t, locale, price, duration } = useLanguage();
+  const { t, locale, price, duration, table } = useLanguage();
   const user = useUser();
   const input = useWatch({ control });
   const person =
@@ -48,7 +47,7 @@ export function Summary({
     ['service', service.name[locale]],
     ['duration', duration(service.durationMin)],
     ['person', person],
-    ['table', describeTable(t, tableOf(input))],
+    ['table', table(tableOf(input))],
   ] as const;
 
   return (

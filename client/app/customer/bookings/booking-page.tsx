@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/card';
 import { Divider, Stack } from '@/components/layout';
 import { QueryFallback } from '@/components/query-fallback';
+import { RefreshFailure } from '@/components/refresh-failure';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { StatusBadge } from '@/components/tag';
@@ -28,7 +29,10 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactElement {
   return (
     <Screen title={t('booking.title')}>
       {booking ? (
-        <BookingDetails key={booking.id} booking={booking} />
+        <>
+          <RefreshFailure query={query} />
+          <BookingDetails key={booking.id} booking={booking} />
+        </>
       ) : (
         <QueryFallback query={query} heights={[48, 220, 120]} />
       )}

@@ -7,8 +7,6 @@ import { Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useLanguage } from '@/hooks/use-language';
 
-import { describeTable } from './wording';
-
 interface BookingRowsProps {
   booking: Booking;
   /** Adds the end time, the address and the note. */
@@ -22,10 +20,10 @@ export function BookingRows({
   full,
   hideTime,
 }: BookingRowsProps): ReactElement {
-  const { t, address } = useLanguage();
+  const { address, table } = useLanguage();
   const rows = [
     { icon: 'user', text: booking.personName },
-    { icon: 'users', text: describeTable(t, booking) },
+    { icon: 'users', text: table(booking) },
     { icon: 'map-pin', text: full && address(booking.venue) },
     { icon: 'message-square', text: full && booking.note },
   ] as const;

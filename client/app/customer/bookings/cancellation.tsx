@@ -12,7 +12,6 @@ import { DualDate } from '@/components/dual-date';
 import { Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useCall } from '@/hooks/use-call';
-import { useFailureToast } from '@/hooks/use-failure-toast';
 import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
 import { useCancelBookingMutation } from '@/services/api/bookings';
@@ -25,17 +24,11 @@ export function Cancellation({
 }): ReactElement | null {
   const { t } = useLanguage();
   const call = useCall();
-  const toastFailure = useFailureToast();
-  const [cancel, { isLoading }] = useCancelBookingMutation();
+  const [cancel] = useCancelBookingMutation();
   const [confirming, setConfirming] = useState(false);
   const facts = factsOf(booking);
   const decision = decide(facts, 'cancel', 'customer', useNow());
   const { phone, timeZone } = booking.venue;
-
-  async function handleCancel(): Promise<void> {
-    await cancel(booking.id).unwrap().catch(toastFailure);
-    setConfirming(false);
-  }
 
   if (!decision.allowed) {
     return decision.refusal === 'too_late' ? (
@@ -86,8 +79,7 @@ export function Cancellation({
           message={t('booking.cancelMessage')}
           confirmLabel={label}
           keepLabel={t('booking.keep')}
-          busy={isLoading}
-          onConfirm={() => void handleCancel()}
+          write={() => cancel(booking.id).unwrap()}
           onClose={() => setConfirming(false)}
         />
       )}

@@ -41,7 +41,7 @@ export function Proposal({ booking, offered }: ProposalProps): ReactElement {
   const navigation = useNavigation();
   const toastFailure = useFailureToast();
   const [accept, acceptance] = useAcceptProposalMutation();
-  const [decline, refusal] = useDeclineProposalMutation();
+  const [decline] = useDeclineProposalMutation();
   const [declining, setDeclining] = useState(false);
   const failure =
     acceptance.error && acceptance.originalArgs?.proposedStart === offered
@@ -60,11 +60,6 @@ export function Proposal({ booking, offered }: ProposalProps): ReactElement {
         onPress: () => navigation.navigate('Ticket', { bookingId: id }),
       });
     } else if (!isSaidInPlace(failureOf(error))) toastFailure(error);
-  }
-
-  async function handleDecline(): Promise<void> {
-    await decline(id).unwrap().catch(toastFailure);
-    setDeclining(false);
   }
 
   return (
@@ -128,8 +123,7 @@ export function Proposal({ booking, offered }: ProposalProps): ReactElement {
           message={t('booking.declineMessage')}
           confirmLabel={t('booking.declineOffer')}
           keepLabel={t('booking.keepOffer')}
-          busy={refusal.isLoading}
-          onConfirm={() => void handleDecline()}
+          write={() => decline(id).unwrap()}
           onClose={() => setDeclining(false)}
         />
       )}

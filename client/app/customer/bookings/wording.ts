@@ -1,4 +1,4 @@
-import type { Booking, HistoryEntry } from '@venue-booking/core';
+import type { HistoryEntry } from '@venue-booking/core';
 
 import type { T } from '@/services/language/translate';
 
@@ -9,14 +9,4 @@ export function describeEvent(
 ): string {
   const byVenue = action === 'cancel' && actor === 'staff';
   return t(`booking.event.${byVenue ? 'venue_cancel' : action}`);
-}
-
-/** "4 guests · Outdoor", or null when the booking is not for a table. */
-export function describeTable(
-  t: T,
-  { partySize, seating }: Pick<Booking, 'partySize' | 'seating'>,
-): string | null {
-  return partySize === null || seating === null
-    ? null
-    : `${t('terms.guests', { count: partySize })} · ${t(`terms.seating.${seating}`)}`;
 }

@@ -48,7 +48,7 @@ export function OpenStatus({
         weight="semibold"
         color={open ? tones.green.color : colors.body}
       >
-        {t(open ? openLabel : 'browse.closed')}
+        {t(open ? openLabel : 'hours.closed')}
       </Text>
       {changesAt !== null && ` · ${change(changesAt)}`}
     </Text>

@@ -8,9 +8,9 @@ import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
 import { Row, Stack } from '@/components/layout';
 import { QueryFallback } from '@/components/query-fallback';
+import { RefreshFailure } from '@/components/refresh-failure';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { useFailureToast } from '@/hooks/use-failure-toast';
 import { useLanguage } from '@/hooks/use-language';
 import {
   useFamilyQuery,
@@ -23,15 +23,9 @@ import { MemberDialog } from './member-dialog';
 export function FamilyScreen(): ReactElement {
   const { t } = useLanguage();
   const family = useFamilyQuery();
-  const [remove, removal] = useRemoveFamilyMemberMutation();
-  const toastFailure = useFailureToast();
+  const [remove] = useRemoveFamilyMemberMutation();
   const [editing, setEditing] = useState<FamilyMember | 'new' | null>(null);
   const [removing, setRemoving] = useState<FamilyMember | null>(null);
-
-  async function handleRemove(member: FamilyMember): Promise<void> {
-    await remove(member.id).unwrap().catch(toastFailure);
-    setRemoving(null);
-  }
 
   return (
     <Screen
@@ -45,7 +39,11 @@ export function FamilyScreen(): ReactElement {
         />
       }
     >
-      {!family.data && <QueryFallback query={family} heights={[76, 76]} />}
+      {family.data ? (
+        <RefreshFailure query={family} />
+      ) : (
+        <QueryFallback query={family} heights={[76, 76]} />
+      )}
       {family.data?.length === 0 && (
         <EmptyState
           icon="users"
@@ -76,8 +74,7 @@ export function FamilyScreen(): ReactElement {
           message={t('family.removeMessage')}
           confirmLabel={t('family.confirmRemove')}
           keepLabel={t('family.keep')}
-          busy={removal.isLoading}
-          onConfirm={() => void handleRemove(removing)}
+          write={() => remove(removing.id).unwrap()}
           onClose={() => setRemoving(null)}
         />
       )}

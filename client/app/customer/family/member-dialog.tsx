@@ -3,8 +3,7 @@ import { newFamilyMember } from '@venue-booking/core/schemas';
 import type { ReactElement } from 'react';
 import * as v from 'valibot';
 
-import { Button } from '@/components/button';
-import { Dialog } from '@/components/dialog';
+import { FormDialog } from '@/components/form-dialog';
 import {
   FormChoiceField,
   FormFailure,
@@ -46,54 +45,49 @@ export function MemberDialog({
     birthYear: String(member?.birthYear ?? ''),
   });
 
-  const handleSave = form.submit(async (details) => {
-    const saved = await save({ ...details, id: member?.id }).unwrap();
-    onSaved?.(saved);
-    onClose();
-  });
-
   return (
-    <Dialog
+    <FormDialog
       title={t(member ? 'family.editTitle' : 'family.add')}
-      onClose={onClose}
-      footer={
-        <Button
-          grow
-          label={t('common.save')}
-          busy={form.formState.isSubmitting}
-          needsConnection
-          onPress={handleSave}
-        />
+      form={form}
+      save={(details) =>
+        save({ ...details, id: member?.id })
+          .unwrap()
+          .then(onSaved)
       }
+      onClose={onClose}
     >
-      <FormFailure failure={form.failure} />
-      <FormTextField
-        control={form.control}
-        name="name"
-        label={t('family.name')}
-        autoFocus={!member}
-        autoCapitalize="words"
-        autoComplete="off"
-      />
-      <FormChoiceField
-        control={form.control}
-        name="relation"
-        label={t('family.relation')}
-        explain={t('family.relationNeeded')}
-        choices={RELATIONS.map((value) => ({
-          value,
-          label: t(`terms.relation.${value}`),
-        }))}
-      />
-      <FormTextField
-        control={form.control}
-        name="birthYear"
-        label={t('common.optional', { label: t('family.birthYear') })}
-        explain={t('family.birthYearRange')}
-        figures
-        inputMode="numeric"
-        onSubmitEditing={handleSave}
-      />
-    </Dialog>
+      {(handleSave) => (
+        <>
+          <FormFailure failure={form.failure} />
+          <FormTextField
+            control={form.control}
+            name="name"
+            label={t('family.name')}
+            autoFocus={!member}
+            autoCapitalize="words"
+            autoComplete="off"
+          />
+          <FormChoiceField
+            control={form.control}
+            name="relation"
+            label={t('family.relation')}
+            explain={t('family.relationNeeded')}
+            choices={RELATIONS.map((value) => ({
+              value,
+              label: t(`terms.relation.${value}`),
+            }))}
+          />
+          <FormTextField
+            control={form.control}
+            name="birthYear"
+            label={t('common.optional', { label: t('family.birthYear') })}
+            explain={t('family.birthYearRange')}
+            figures
+            inputMode="numeric"
+            onSubmitEditing={handleSave}
+          />
+        </>
+      )}
+    </FormDialog>
   );
 }

@@ -100,7 +100,7 @@ export function LocationBar(): ReactElement {
                 <Button
                   variant="outline"
                   size="small"
-                  label={t('browse.openSettings')}
+                  label={t('common.openSettings')}
                   onPress={() => Linking.openSettings()}
                 />
               )}

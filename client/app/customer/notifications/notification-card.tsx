@@ -4,11 +4,11 @@ import {
   type NotificationKind,
 } from '@venue-booking/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { DualDate } from '@/components/dual-date';
-import { Icon, type IconName } from '@/components/icon';
+import { type IconName } from '@/components/icon';
+import { IconTile } from '@/components/icon-tile';
 import { Row, Stack } from '@/components/layout';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
@@ -19,7 +19,7 @@ import {
   openDestination,
 } from '@/services/notifications/destinations';
 import { headlineOf } from '@/services/notifications/wording';
-import { radius, type Tone, tones } from '@/theme';
+import { type Tone } from '@/theme';
 
 const LOOKS: Record<NotificationKind, [IconName, Tone]> = {
   accepted: ['check-circle', 'green'],
@@ -52,9 +52,7 @@ export function NotificationCard({
   return (
     <Card onPress={() => openDestination(destinationOf(notification))}>
       <Row gap="md" align="flex-start">
-        <View style={[styles.square, { backgroundColor: tones[tone].tint }]}>
-          <Icon name={icon} color={tones[tone].color} />
-        </View>
+        <IconTile icon={icon} tone={tone} />
         <Stack fill gap="xs">
           <Text variant="label">{headlineOf(notification, language)}</Text>
           <Row wrap justify="space-between">
@@ -72,13 +70,3 @@ export function NotificationCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  square: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.default,
-  },
-});

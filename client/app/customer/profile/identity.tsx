@@ -1,34 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { leftToRight, type User } from '@venue-booking/core';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
-import { Icon } from '@/components/icon';
+import { IconTile } from '@/components/icon-tile';
 import { Stack } from '@/components/layout';
 import { Text } from '@/components/text';
-import { useAccent } from '@/hooks/use-accent';
 import { useLanguage } from '@/hooks/use-language';
 import { colors, space } from '@/theme';
 
 import { NameDialog } from './name-dialog';
-
-function Avatar(): ReactElement {
-  const accent = useAccent();
-  return (
-    <View style={[styles.avatar, { backgroundColor: accent.tint }]}>
-      <Icon name="user" size={32} color={accent.color} />
-    </View>
-  );
-}
 
 export function Identity({ user }: { user: User }): ReactElement {
   const { t } = useLanguage();
   const [editing, setEditing] = useState(false);
 
   return (
-    <Stack gap="xs" align="center">
-      <Avatar />
+    <Stack gap="sm" align="center">
+      <IconTile large icon="user" />
       {user.displayName !== null && (
         <Text variant="section" align="center" userText>
           {user.displayName}
@@ -58,8 +48,8 @@ export function GuestCard(): ReactElement {
   const navigation = useNavigation();
 
   return (
-    <Stack gap="xs" align="center">
-      <Avatar />
+    <Stack gap="sm" align="center">
+      <IconTile large icon="user" />
       <Text variant="section" align="center">
         {t('profile.guestTitle')}
       </Text>
@@ -77,13 +67,5 @@ export function GuestCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  avatar: {
-    width: 72,
-    height: 72,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: space.sm,
-    borderRadius: 36,
-  },
-  action: { marginTop: space.sm },
+  action: { marginTop: space.xs },
 });

@@ -37,7 +37,7 @@ export function ProfileScreen({
         {user && (
           <MenuRow
             icon="users"
-            label={t('profile.family')}
+            label={t('family.title')}
             onPress={() => navigation.navigate('Family')}
           />
         )}

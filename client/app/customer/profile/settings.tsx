@@ -30,7 +30,7 @@ export function NotificationsSetting({ on }: { on: boolean }): ReactElement {
         aria-checked={shown}
         icon="bell"
         tone="warning"
-        label={t('profile.notifications')}
+        label={t('notifications.title')}
         detail={t('profile.notificationsDetail')}
         trailing={<Toggle on={shown} />}
         onPress={handlePress}

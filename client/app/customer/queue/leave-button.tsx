@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/confirm-dialog';
-import { useFailureToast } from '@/hooks/use-failure-toast';
 import { useLanguage } from '@/hooks/use-language';
 import { useLeaveQueueMutation } from '@/services/api/queue';
 
@@ -16,14 +15,8 @@ export function LeaveButton({
   number,
 }: LeaveButtonProps): ReactElement {
   const { t } = useLanguage();
-  const toastFailure = useFailureToast();
-  const [leaveQueue, { isLoading }] = useLeaveQueueMutation();
+  const [leaveQueue] = useLeaveQueueMutation();
   const [asking, setAsking] = useState(false);
-
-  async function handleConfirm(): Promise<void> {
-    await leaveQueue(venueId).unwrap().catch(toastFailure);
-    setAsking(false);
-  }
 
   return (
     <>
@@ -40,8 +33,7 @@ export function LeaveButton({
           message={t('queue.leaveWarning', { number })}
           confirmLabel={t('queue.confirmLeave')}
           keepLabel={t('queue.stay')}
-          busy={isLoading}
-          onConfirm={handleConfirm}
+          write={() => leaveQueue(venueId).unwrap()}
           onClose={() => setAsking(false)}
         />
       )}

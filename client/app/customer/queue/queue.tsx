@@ -3,11 +3,10 @@ import { SECOND } from '@venue-booking/core';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { Button } from '@/components/button';
-import { Row, Stack } from '@/components/layout';
 import { QueryFallback } from '@/components/query-fallback';
+import { RefreshFailure } from '@/components/refresh-failure';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
-import { VenuePhoto } from '@/components/venue-photo';
+import { VenueHeading } from '@/components/venue-heading';
 import { useFailureToast } from '@/hooks/use-failure-toast';
 import { useLanguage } from '@/hooks/use-language';
 import { useOnline } from '@/hooks/use-online';
@@ -16,7 +15,6 @@ import { useQueueQuery, useTakeNumberMutation } from '@/services/api/queue';
 import { useVenueQuery } from '@/services/api/venues';
 import { tapFeedback } from '@/services/device/haptics';
 import type { ScreenProps } from '@/services/navigation';
-import { colors } from '@/theme';
 
 import { SignInFlow } from '../../auth/sign-in-flow';
 import { LeaveButton } from './leave-button';
@@ -27,7 +25,7 @@ const POLL_INTERVAL = 10 * SECOND;
 
 export function QueueScreen({ route }: ScreenProps<'Queue'>): ReactElement {
   const { venueId } = route.params;
-  const { t, locale, address } = useLanguage();
+  const { t } = useLanguage();
   const toastFailure = useFailureToast();
   const userId = useUser()?.id;
   const online = useOnline();
@@ -72,21 +70,12 @@ export function QueueScreen({ route }: ScreenProps<'Queue'>): ReactElement {
 
   return (
     <Screen title={t('queue.title')} footer={queue && action}>
-      {venue && (
-        <Row gap="md">
-          <VenuePhoto venue={venue} size={56} />
-          <Stack fill gap="xs">
-            <Text variant="cardTitle" userText>
-              {venue.name[locale]}
-            </Text>
-            <Text color={colors.muted} userText>
-              {address(venue)}
-            </Text>
-          </Stack>
-        </Row>
-      )}
+      {venue && <VenueHeading venue={venue} />}
       {queue ? (
-        <QueueBoard key={`${venueId} ${userId}`} queue={queue} />
+        <>
+          <RefreshFailure query={query} />
+          <QueueBoard key={`${venueId} ${userId}`} queue={queue} />
+        </>
       ) : (
         <QueryFallback query={query} heights={[96, 48]} />
       )}

@@ -18,8 +18,6 @@ import { useLanguage } from '@/hooks/use-language';
 import type { ScreenProps } from '@/services/navigation';
 import { colors } from '@/theme';
 
-import { describeTable } from '../bookings/wording';
-
 const CODE_SIZE = 240;
 
 export function TicketScreen({
@@ -64,9 +62,9 @@ function TicketCard({
   booking: Booking;
   ticketCode: string;
 }): ReactElement {
-  const { t, locale, address } = useLanguage();
+  const { t, locale, address, table } = useLanguage();
   const { venue, service, personName } = booking;
-  const table = describeTable(t, booking);
+  const party = table(booking);
 
   return (
     <Card>
@@ -103,8 +101,8 @@ function TicketCard({
       {personName !== null && (
         <SummaryRow label={t('booking.field.person')}>{personName}</SummaryRow>
       )}
-      {table !== null && (
-        <SummaryRow label={t('booking.field.table')}>{table}</SummaryRow>
+      {party !== null && (
+        <SummaryRow label={t('booking.field.table')}>{party}</SummaryRow>
       )}
       <Divider />
       <Text variant="caption" align="center">

@@ -69,8 +69,8 @@ function ReviewCard({
           <Row wrap>
             <Text variant="label" userText>
               {review.formerCustomer
-                ? t('venue.formerCustomer')
-                : (review.authorName ?? t('venue.customer'))}
+                ? t('terms.formerCustomer')
+                : (review.authorName ?? t('terms.customer'))}
             </Text>
             {venue.sample && <Tag tone="neutral" label={t('browse.sample')} />}
           </Row>

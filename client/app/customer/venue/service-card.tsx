@@ -1,19 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  type IsoInstant,
-  type LocalDate,
-  localDateAt,
-  type Service,
-} from '@venue-booking/core';
+import { type IsoInstant, type Service } from '@venue-booking/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { DualDate } from '@/components/dual-date';
 import { Row, Stack } from '@/components/layout';
 import { Skeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
+import { TimesByDay } from '@/components/times-by-day';
 import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
 import { colors, radius, space, tones } from '@/theme';
@@ -21,7 +16,6 @@ import { colors, radius, space, tones } from '@/theme';
 interface ServiceCardProps {
   service: Service;
   timeZone: string;
-  today: LocalDate;
   /** Its next free times, once they are known. */
   starts: readonly IsoInstant[] | undefined;
   loading: boolean;
@@ -30,7 +24,6 @@ interface ServiceCardProps {
 export function ServiceCard({
   service,
   timeZone,
-  today,
   starts,
   loading,
 }: ServiceCardProps): ReactElement {
@@ -39,10 +32,7 @@ export function ServiceCard({
   const now = useNow();
   const name = service.name[locale];
 
-  const dateOf = (start: IsoInstant): LocalDate =>
-    localDateAt(Date.parse(start), timeZone);
   const ahead = starts?.filter((start) => Date.parse(start) > now) ?? [];
-  const days = [...new Set(ahead.map(dateOf))];
   const zoneNote = dates.zoneNote(now, timeZone);
 
   const book = (start?: IsoInstant): void =>
@@ -78,30 +68,27 @@ export function ServiceCard({
       {starts?.length === 0 && (
         <Text variant="caption">{t('venue.noTimesSoon')}</Text>
       )}
-      {days.map((date) => (
-        <Stack key={date} gap="sm">
-          <DualDate variant="caption" date={date} today={today} />
-          <Row wrap>
-            {ahead
-              .filter((start) => dateOf(start) === date)
-              .map((start) => (
-                <Button
-                  key={start}
-                  variant="outline"
-                  size="small"
-                  label={dates.time(start, timeZone)}
-                  aria-label={t('venue.bookAt', {
-                    service: name,
-                    moment: dates.moment(start, timeZone),
-                  })}
-                  style={styles.time}
-                  onPress={() => book(start)}
-                />
-              ))}
-          </Row>
-        </Stack>
-      ))}
-      {zoneNote && days.length > 0 && <Text variant="caption">{zoneNote}</Text>}
+      <TimesByDay
+        starts={ahead}
+        timeZone={timeZone}
+        renderTime={(start) => (
+          <Button
+            key={start}
+            variant="outline"
+            size="small"
+            label={dates.time(start, timeZone)}
+            aria-label={t('venue.bookAt', {
+              service: name,
+              moment: dates.moment(start, timeZone),
+            })}
+            style={styles.time}
+            onPress={() => book(start)}
+          />
+        )}
+      />
+      {zoneNote && ahead.length > 0 && (
+        <Text variant="caption">{zoneNote}</Text>
+      )}
     </Card>
   );
 }

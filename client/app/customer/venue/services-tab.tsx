@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LocalDate, Venue } from '@venue-booking/core';
+import type { Venue } from '@venue-booking/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -15,13 +15,7 @@ import { tones } from '@/theme';
 
 import { ServiceCard } from './service-card';
 
-export function ServicesTab({
-  venue,
-  today,
-}: {
-  venue: Venue;
-  today: LocalDate;
-}): ReactElement {
+export function ServicesTab({ venue }: { venue: Venue }): ReactElement {
   const { t } = useLanguage();
   const navigation = useNavigation();
   const nextSlots = useNextSlotsQuery(venue.id);
@@ -35,8 +29,8 @@ export function ServicesTab({
             <Text>{t('venue.queueLead')}</Text>
           </Stack>
           <Button
-            icon="hash"
-            label={t('venue.takeNumber')}
+            icon="users"
+            label={t('venue.seeQueue')}
             onPress={() => navigation.navigate('Queue', { venueId: venue.id })}
           />
         </Card>
@@ -52,7 +46,6 @@ export function ServicesTab({
           key={service.id}
           service={service}
           timeZone={venue.timeZone}
-          today={today}
           loading={nextSlots.isLoading}
           starts={
             nextSlots.data?.items.find(

@@ -72,7 +72,7 @@ function VenuePage({ venue }: { venue: Venue }): ReactElement {
       <Gallery venue={venue} />
       <Overview venue={venue} today={today} nextSpecial={specialRuns[0]} />
       <VenueTabs value={tab} onChange={setTab} />
-      {tab === 'services' && <ServicesTab venue={venue} today={today} />}
+      {tab === 'services' && <ServicesTab venue={venue} />}
       {tab === 'hours' && (
         <HoursTab venue={venue} today={today} specialRuns={specialRuns} />
       )}

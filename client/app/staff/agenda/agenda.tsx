@@ -13,6 +13,7 @@ import { Button } from '@/components/button';
 import { DualDate } from '@/components/dual-date';
 import { Row, Stack } from '@/components/layout';
 import { QueryFallback } from '@/components/query-fallback';
+import { RefreshFailure } from '@/components/refresh-failure';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useLanguage } from '@/hooks/use-language';
@@ -20,7 +21,6 @@ import { useNow } from '@/hooks/use-now';
 import { useAgendaQuery } from '@/services/api/staff';
 import type { StaffTabs } from '@/services/navigation';
 
-import { RefreshFailure } from '../refresh-failure';
 import { ScanButton } from '../scan-button';
 import { useVenue } from '../use-venue';
 import { agendaRange } from './agenda-range';

@@ -20,7 +20,7 @@ import { useLanguage } from '@/hooks/use-language';
 import { textLength } from '@/services/device/fonts';
 import { colors, tones } from '@/theme';
 
-import { partyOf, personOf } from '../booking-words';
+import { personOf } from '../booking-words';
 import { useVenue } from '../use-venue';
 import { blockName, blockScope } from './block-words';
 import type { Entry } from './entries';
@@ -69,10 +69,7 @@ function Times({ start, end }: Span): ReactElement {
 function BookingWords({ booking }: { booking: StaffBooking }): ReactElement {
   const language = useLanguage();
   const { t, locale } = language;
-  const what = [
-    isolate(booking.service.name[locale]),
-    partyOf(booking, language),
-  ];
+  const what = [isolate(booking.service.name[locale]), language.table(booking)];
 
   return (
     <Stack fill gap="xs">

@@ -15,6 +15,7 @@ import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
 import { useLanguage } from '@/hooks/use-language';
 import { useAgendaDaysQuery } from '@/services/api/staff';
+import { textLength } from '@/services/device/fonts';
 
 import { useVenue } from '../use-venue';
 import type { AgendaRange } from './agenda-range';
@@ -60,25 +61,29 @@ export function WeekPicker({
 
   return (
     <View>
-      <Row gap="xs">
-        <MonthsHeading from={from} to={to} />
-        <IconButton
-          icon="calendar"
-          label={t('calendar.chooseDate')}
-          onPress={() => setPickingMonth(true)}
-        />
-        <IconButton
-          icon="chevron-left"
-          label={t('staff.agenda.previousWeek')}
-          disabled={from <= first}
-          onPress={() => handleTurn(-1)}
-        />
-        <IconButton
-          icon="chevron-right"
-          label={t('staff.agenda.nextWeek')}
-          disabled={to >= last}
-          onPress={() => handleTurn(1)}
-        />
+      <Row wrap gap="xs" justify="flex-end">
+        <Row fill style={{ minWidth: textLength(128) }}>
+          <MonthsHeading from={from} to={to} />
+        </Row>
+        <Row gap="xs">
+          <IconButton
+            icon="calendar"
+            label={t('calendar.chooseDate')}
+            onPress={() => setPickingMonth(true)}
+          />
+          <IconButton
+            icon="chevron-left"
+            label={t('staff.agenda.previousWeek')}
+            disabled={from <= first}
+            onPress={() => handleTurn(-1)}
+          />
+          <IconButton
+            icon="chevron-right"
+            label={t('staff.agenda.nextWeek')}
+            disabled={to >= last}
+            onPress={() => handleTurn(1)}
+          />
+        </Row>
       </Row>
       <DateStrip days={days} value={value} onChange={onChange} />
       {pickingMonth && (

@@ -110,8 +110,7 @@ export function AnswerButtons({
           message={t('staff.noShow.message')}
           confirmLabel={t('staff.noShow.confirm')}
           keepLabel={t('staff.noShow.keep')}
-          busy={sending !== null}
-          onConfirm={() => void send({ action: 'no_show' }).catch(toastFailure)}
+          write={() => send({ action: 'no_show' })}
           onClose={dialog.onClose}
         />
       )}

@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { QueryFallback } from '@/components/query-fallback';
+import { RefreshFailure } from '@/components/refresh-failure';
 import { Section } from '@/components/section';
 import { useLanguage } from '@/hooks/use-language';
 import { itemsOf } from '@/services/api/api';
@@ -11,7 +12,6 @@ import {
   useInboxInfiniteQuery,
 } from '@/services/api/staff';
 
-import { RefreshFailure } from '../refresh-failure';
 import { RequestCard } from './request-card';
 import { useLingering } from './use-lingering';
 

@@ -62,7 +62,7 @@ function Scanner({ navigation }: ScreenProps<'Scan'>): ReactElement {
           {access === 'blocked' && (
             <Button
               variant="quiet"
-              label={t('staff.scan.openSettings')}
+              label={t('common.openSettings')}
               onPress={() => void Linking.openSettings()}
             />
           )}

@@ -1,21 +1,20 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { Button } from '@/components/button';
-import { Dialog } from '@/components/dialog';
-import { DiscardDialog } from '@/components/leave-guard';
 import { useLanguage } from '@/hooks/use-language';
 import type { SchemaForm } from '@/hooks/use-schema-form';
 
-import { useWords } from '../use-words';
-import { FormBody } from './form-body';
+import { Button } from './button';
+import { Dialog } from './dialog';
+import { DiscardDialog } from './leave-guard';
 
 interface FormDialogProps<Input extends FieldValues, Output> {
   title: string;
   form: SchemaForm<Input, Output>;
   save(values: Output): Promise<unknown>;
   onClose(): void;
-  children: ReactNode;
+  /** Given as a function, the fields can save from the keyboard. */
+  children: ReactNode | ((handleSave: () => void) => ReactNode);
 }
 
 /** Closes once its form is saved, and asks before closing on anything that is not. */
@@ -27,9 +26,9 @@ export function FormDialog<Input extends FieldValues, Output>({
   children,
 }: FormDialogProps<Input, Output>): ReactElement {
   const { t } = useLanguage();
-  const w = useWords();
   const [asking, setAsking] = useState(false);
   const { isDirty, isSubmitting } = form.formState;
+  const handleSave = form.submit((values) => save(values).then(onClose));
 
   return (
     <Dialog
@@ -41,14 +40,14 @@ export function FormDialog<Input extends FieldValues, Output>({
           label={t('common.save')}
           busy={isSubmitting}
           needsConnection
-          onPress={form.submit((values) => save(values).then(onClose))}
+          onPress={handleSave}
         />
       }
     >
-      <FormBody form={form}>{children}</FormBody>
+      {typeof children === 'function' ? children(handleSave) : children}
       {asking && (
         <DiscardDialog
-          title={w('leave')}
+          title={t('common.leave.unsaved')}
           onStay={() => setAsking(false)}
           onDiscard={onClose}
         />
