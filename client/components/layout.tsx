@@ -3,6 +3,8 @@ import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { colors, type Space, space } from '@/theme';
 
+import { styleFrom } from './style-from';
+
 interface LayoutProps extends ViewProps {
   ref?: Ref<View>;
   gap?: Space;
@@ -10,6 +12,19 @@ interface LayoutProps extends ViewProps {
   /** Takes the room that its siblings leave. */
   fill?: boolean;
 }
+
+const stackStyle = styleFrom(
+  (gap: Space, alignItems: ViewStyle['alignItems']) => ({
+    gap: space[gap],
+    alignItems,
+  }),
+);
+
+const rowStyle = styleFrom((justifyContent: ViewStyle['justifyContent']) => ({
+  flexDirection: 'row',
+  maxWidth: '100%',
+  justifyContent,
+}));
 
 export function Stack({
   gap = 'md',
@@ -20,11 +35,7 @@ export function Stack({
 }: LayoutProps): ReactElement {
   return (
     <View
-      style={[
-        { gap: space[gap], alignItems: align },
-        fill && styles.fill,
-        style,
-      ]}
+      style={[stackStyle(gap, align), fill && styles.fill, style]}
       {...rest}
     />
   );
@@ -48,12 +59,7 @@ export function Row({
     <Stack
       gap={gap}
       align={align}
-      style={[
-        styles.row,
-        { justifyContent: justify },
-        wrap && styles.wrap,
-        style,
-      ]}
+      style={[rowStyle(justify), wrap && styles.wrap, style]}
       {...rest}
     />
   );
@@ -65,7 +71,6 @@ export function Divider(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  row: { flexDirection: 'row', maxWidth: '100%' },
   wrap: { flexWrap: 'wrap' },
   divider: { height: 1, alignSelf: 'stretch', backgroundColor: colors.border },
 });

@@ -1,3 +1,4 @@
+import type { Locale } from '@venue-booking/core';
 import { Children, type ReactElement } from 'react';
 import {
   Text as NativeText,
@@ -9,6 +10,8 @@ import {
 import { useLanguage } from '@/hooks/use-language';
 import { fontStyle } from '@/services/device/fonts';
 import { type FontWeight, typeScale } from '@/theme';
+
+import { styleFrom } from './style-from';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -31,6 +34,23 @@ function textAlign(
   return (align === 'end') === mirrored ? 'left' : 'right';
 }
 
+const typeStyle = styleFrom(
+  (
+    locale: Locale,
+    size: number,
+    weight: FontWeight,
+    color: string,
+    align: TextStyle['textAlign'],
+    writingDirection: TextStyle['writingDirection'],
+  ) => ({
+    ...fontStyle(locale, size, weight),
+    ...(Platform.OS !== 'web' && { writingDirection }),
+    color,
+    flexShrink: 1,
+    textAlign: align,
+  }),
+);
+
 /** All text goes through here, for its font, its direction and the reader's choice of digits. */
 export function Text({
   variant = 'body',
@@ -51,13 +71,14 @@ export function Text({
     <NativeText
       {...Platform.select({ web: { dir: writingDirection } })}
       style={[
-        fontStyle(locale, type.size, weight ?? type.weight),
-        {
-          color: color ?? type.color,
-          flexShrink: 1,
-          textAlign: textAlign(align, direction === 'rtl'),
-        },
-        Platform.OS !== 'web' && { writingDirection },
+        typeStyle(
+          locale,
+          type.size,
+          weight ?? type.weight,
+          color ?? type.color,
+          textAlign(align, direction === 'rtl'),
+          writingDirection,
+        ),
         style,
       ]}
       {...rest}

@@ -1,4 +1,3 @@
-import type { Instant } from '@venue-booking/core';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,25 +9,25 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 interface TimeTileProps {
-  start: Instant;
-  timeZone: string;
+  time: string;
+  /** What `onChoose` is given. */
+  value: number;
   taken?: boolean;
   /** Given, the tile is one choice among several; left out, it is a plain button. */
   selected?: boolean;
   /** Keep its identity stable, or every tile renders again. */
-  onChoose(start: Instant): void;
+  onChoose(value: number): void;
 }
 
 export const TimeTile = memo(function TimeTile({
-  start,
-  timeZone,
+  time,
+  value,
   taken,
   selected,
   onChoose,
 }: TimeTileProps): ReactElement {
-  const { t, dates } = useLanguage();
+  const { t } = useLanguage();
   const accent = useAccent();
-  const time = dates.time(start, timeZone);
   const restingColor = taken ? colors.mutedOnDisabled : colors.heading;
 
   return (
@@ -46,7 +45,7 @@ export const TimeTile = memo(function TimeTile({
             borderColor: accent.color,
           },
         ]}
-        onPress={() => onChoose(start)}
+        onPress={() => onChoose(value)}
       >
         <Text
           variant="label"

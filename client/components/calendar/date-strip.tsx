@@ -1,6 +1,8 @@
 import type { LocalDate } from '@venue-booking/core';
 import {
+  memo,
   type ReactElement,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useRef,
@@ -24,6 +26,20 @@ interface DateStripProps {
   onVisibleChange?(from: LocalDate, to: LocalDate): void;
 }
 
+/** More than a phone shows at once. The rest are drawn after the page is up. */
+const DRAWN_FIRST = 8;
+
+const Cell = memo(function Cell({
+  drawn,
+  ...tile
+}: DateTileProps & { drawn: boolean }): ReactElement {
+  return (
+    <View style={[styles.cell, { width: textLength(82) }]}>
+      {drawn && <DateTile {...tile} />}
+    </View>
+  );
+});
+
 /** A sideways-scrolling row of date tiles that keeps the chosen one in view. */
 export function DateStrip({
   days,
@@ -36,6 +52,7 @@ export function DateStrip({
   const scrolled = useRef(0);
   const [viewWidth, setViewWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
+  const drawn = useDeferredValue(Infinity, DRAWN_FIRST);
   const step = contentWidth / days.length;
   const range = Math.max(0, contentWidth - viewWidth);
 
@@ -63,11 +80,14 @@ export function DateStrip({
     const inView =
       scrolled.current <= tileStart &&
       tileStart + step <= scrolled.current + viewWidth;
-    const distance = inView
-      ? scrolled.current
-      : Math.min(range, Math.max(0, tileStart - (viewWidth - step) / 2));
-    scroller.current?.scrollTo({ x: flip(distance), animated: false });
-    handleScrolledTo(distance);
+    if (inView) return handleScrolledTo(scrolled.current);
+
+    const centred = Math.min(
+      range,
+      Math.max(0, tileStart - (viewWidth - step) / 2),
+    );
+    scroller.current?.scrollTo({ x: flip(centred), animated: false });
+    handleScrolledTo(centred);
   });
 
   useEffect(() => {
@@ -91,10 +111,14 @@ export function DateStrip({
         handleScrolledTo(flip(nativeEvent.contentOffset.x))
       }
     >
-      {days.map((day) => (
-        <View key={day.date} style={[styles.cell, { width: textLength(82) }]}>
-          <DateTile {...day} selected={day.date === value} onPress={onChange} />
-        </View>
+      {days.map((day, index) => (
+        <Cell
+          key={day.date}
+          {...day}
+          drawn={index < drawn || day.date === value}
+          selected={day.date === value}
+          onPress={onChange}
+        />
       ))}
     </ScrollView>
   );

@@ -5,7 +5,7 @@ import {
   toHijri,
   weekdayOf,
 } from '@venue-booking/core';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccent } from '@/hooks/use-accent';
@@ -31,7 +31,7 @@ export interface DateTileProps {
 }
 
 /** A day to choose: weekday, Gregorian date, and the Hijri date beneath. */
-export const DateTile = memo(function DateTile({
+export function DateTile({
   date,
   selected,
   isToday,
@@ -102,7 +102,7 @@ export const DateTile = memo(function DateTile({
       </View>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   tile: {

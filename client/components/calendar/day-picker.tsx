@@ -1,5 +1,5 @@
 import type { DayAvailability, LocalDate } from '@venue-booking/core';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { useLanguage } from '@/hooks/use-language';
@@ -20,7 +20,7 @@ interface DayPickerProps {
 }
 
 /** Chooses a day to book: the strip, under the names of its months, with the month picker a tap away. */
-export function DayPicker({
+export const DayPicker = memo(function DayPicker({
   days,
   value,
   onChange,
@@ -31,13 +31,20 @@ export function DayPicker({
   const [pickingMonth, setPickingMonth] = useState(false);
 
   const today = days[0]?.date ?? value;
-  const marks = new Map(days.map((day) => [day.date, markOf(day, today)]));
-  const tiles = [...marks].map(([date, mark]): StripDay => ({
-    date,
-    isToday: date === today,
-    unavailable: mark === 'free' ? undefined : t(`calendar.mark.${mark}`),
-    disabled: mark === 'closed',
-  }));
+  const marks = useMemo(
+    () => new Map(days.map((day) => [day.date, markOf(day, today)])),
+    [days, today],
+  );
+  const tiles = useMemo(
+    () =>
+      [...marks].map(([date, mark]): StripDay => ({
+        date,
+        isToday: date === today,
+        unavailable: mark === 'free' ? undefined : t(`calendar.mark.${mark}`),
+        disabled: mark === 'closed',
+      })),
+    [marks, today, t],
+  );
 
   return (
     <View>
@@ -72,4 +79,4 @@ export function DayPicker({
       )}
     </View>
   );
-}
+});

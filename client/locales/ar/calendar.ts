@@ -12,7 +12,7 @@ export const calendar = {
   wholeMonth: 'التقويم',
   previousMonth: 'الشهر السابق',
   nextMonth: 'الشهر التالي',
-  mark: { free: 'متاح', full: 'ممتلئ', over: 'انتهى', closed: 'مغلق' },
+  mark: { free: 'متاح', full: 'ممتلئ', over: 'لا مواعيد', closed: 'مغلق' },
   choose: 'اختيار',
   changeDate: 'تغيير التاريخ: %{date}',
   time: 'الوقت',

@@ -12,7 +12,12 @@ export const calendar = {
   wholeMonth: 'Calendar',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
-  mark: { free: 'Available', full: 'Full', over: 'Ended', closed: 'Closed' },
+  mark: {
+    free: 'Available',
+    full: 'Full',
+    over: 'None left',
+    closed: 'Closed',
+  },
   choose: 'Choose',
   changeDate: 'Change the date: %{date}',
   time: 'Time',

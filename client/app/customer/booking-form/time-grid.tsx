@@ -2,10 +2,17 @@ import {
   addDays,
   type DaySlots,
   type Instant,
+  instantAt,
   minuteOfDayAt,
   type Slot,
 } from '@venue-booking/core';
-import { memo, type ReactElement } from 'react';
+import {
+  memo,
+  type ReactElement,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 
 import { DualDate } from '@/components/dual-date';
 import { Stack } from '@/components/layout';
@@ -47,7 +54,17 @@ export const TimeGrid = memo(function TimeGrid({
   chosen,
   onChoose,
 }: TimeGridProps): ReactElement {
-  const { t } = useLanguage();
+  const { t, dates } = useLanguage();
+
+  // Tiles know their time only from midnight, so those that the next day shares do not render again.
+  const midnight = instantAt(day.date, 0, day.timeZone);
+  const shownMidnight = useRef(midnight);
+  useLayoutEffect(() => void (shownMidnight.current = midnight));
+  const handleChoose = useCallback(
+    (sinceMidnight: number) => onChoose(shownMidnight.current + sinceMidnight),
+    [onChoose],
+  );
+
   return (
     <Stack gap="lg">
       {groupsOf(day).map(({ part, slots }) => (
@@ -61,17 +78,16 @@ export const TimeGrid = memo(function TimeGrid({
             )}
           </Stack>
           <TimeTiles choice label={t(`bookingForm.partOfDay.${part}`)}>
-            {slots.map((slot, position) => {
+            {slots.map((slot) => {
               const start = Date.parse(slot.start);
               return (
                 <TimeTile
-                  // By position, so that another day reuses the tiles.
-                  key={position}
-                  start={start}
-                  timeZone={day.timeZone}
+                  key={start - midnight}
+                  time={dates.time(start, day.timeZone)}
+                  value={start - midnight}
                   taken={!slot.available && start !== chosen}
                   selected={start === chosen}
-                  onChoose={onChoose}
+                  onChoose={handleChoose}
                 />
               );
             })}

@@ -80,8 +80,8 @@ function Guidance({
               {nearest.map((free) => (
                 <TimeTile
                   key={free}
-                  start={free}
-                  timeZone={timeZone}
+                  time={dates.time(free, timeZone)}
+                  value={free}
                   onChoose={chooseTime}
                 />
               ))}
