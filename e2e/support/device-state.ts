@@ -6,18 +6,8 @@ interface Device {
   arabicDigits?: boolean;
 }
 
-/** What the app finds in storage on a device that is past its first launch. */
-export function rememberedState({
-  locale,
-  user = null,
-  arabicDigits = false,
-}: Device) {
-  const slices = {
-    settings: { locale, arabicDigits },
-    place: { source: 'city', position: null, cityId: 'riyadh' },
-    personal: { user },
-    _persist: { version: 1, rehydrated: true },
-  };
+/** The one entry in which redux-persist keeps these slices. */
+export function asStored(slices: object) {
   const serialized = Object.entries(slices).map(([name, slice]) => [
     name,
     JSON.stringify(slice),
@@ -26,6 +16,20 @@ export function rememberedState({
     key: 'persist:venue-booking',
     value: JSON.stringify(Object.fromEntries(serialized)),
   };
+}
+
+/** What the app finds in storage on a device that is past its first launch. */
+export function rememberedState({
+  locale,
+  user = null,
+  arabicDigits = false,
+}: Device) {
+  return asStored({
+    settings: { locale, arabicDigits },
+    place: { source: 'city', position: null, cityId: 'riyadh' },
+    personal: { user },
+    _persist: { version: 1, rehydrated: true },
+  });
 }
 
 interface Visitor extends Omit<Device, 'user'> {
