@@ -81,8 +81,16 @@ test('the map centres on the chosen city, searches where it is moved to, and a p
   );
   await press('Search this area');
 
-  fireEvent.press(await screen.findByLabelText('Coast Barber'));
-  // A press on a pin may reach the map as well.
+  const pin = await screen.findByLabelText('Coast Barber');
+  // Android sizes a marker by its first native view.
+  expect(pin.find(({ type }) => type === 'View').props.collapsable).toBe(false);
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+  fireEvent.press(pin);
+  // A press on a pin may reach the map as well, and on iOS as a plain press.
+  fireEvent.press(nativeMap(), {
+    nativeEvent: { action: 'press', coordinate: OVER_JEDDAH },
+  });
+  clock.mockRestore();
   fireEvent.press(nativeMap(), { nativeEvent: { action: 'marker-press' } });
   await press(/Coast Barber/);
   expect(

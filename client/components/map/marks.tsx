@@ -18,7 +18,8 @@ export function PinMark({ pin }: { pin: Pin }): ReactElement {
   const { icon, selected, count } = pin;
   const color = selected ? colors.onAccent : accent.color;
   return (
-    <View style={styles.target}>
+    // Android draws a marker at the size of its first view, so this one must not be flattened away.
+    <View collapsable={false} style={styles.target}>
       <View
         style={[
           styles.pin,

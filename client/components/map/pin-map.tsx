@@ -17,6 +17,9 @@ export function isMapAvailable(): boolean {
   );
 }
 
+/** Apple's map may report a tap on a pin as its own too, once it has ruled out a double tap. */
+const ECHO_MS = 600;
+
 const CENTRED = { x: 0.5, y: 0.5 };
 
 const coordinateOf = ({ lat, lng }: Position): LatLng => ({
@@ -61,6 +64,7 @@ export function PinMap({
   const [ready, setReady] = useState(false);
   // Only Google's map says whether a move was a gesture, so Apple's is watched for touches.
   const touched = useRef(false);
+  const pinPressedAt = useRef(0);
 
   useEffect(() => {
     if (!ready) return;
@@ -90,7 +94,8 @@ export function PinMap({
           onSettle?.(boundsOf(region), isGesture === true || touched.current)
         }
         onPress={({ nativeEvent }) => {
-          if (nativeEvent.action !== 'marker-press')
+          const echo = Date.now() - pinPressedAt.current < ECHO_MS;
+          if (nativeEvent.action !== 'marker-press' && !echo)
             onPress?.(positionOf(nativeEvent.coordinate));
         }}
       >
@@ -101,14 +106,18 @@ export function PinMap({
         )}
         {pins.map((pin) => (
           <Marker
-            key={pin.id}
+            // Android keeps a picture of each marker, so one that looks different is made anew.
+            key={`${pin.id} ${pin.count} ${pin.selected}`}
             accessibilityLabel={pin.label}
             coordinate={coordinateOf(pin)}
             anchor={CENTRED}
             zIndex={pin.selected ? 2 : 1}
             draggable={onPinDrop !== undefined}
             stopPropagation
-            onPress={() => onPinPress?.(pin.id)}
+            onPress={() => {
+              pinPressedAt.current = Date.now();
+              onPinPress?.(pin.id);
+            }}
             onDragEnd={({ nativeEvent }) =>
               onPinDrop?.(positionOf(nativeEvent.coordinate))
             }
