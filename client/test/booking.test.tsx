@@ -47,7 +47,7 @@ test('a first request saves the name, is felt, and leaves the form out of the ba
 
   setOnline(false);
   expect(screen.getByRole('button', { name: 'Send request' })).toBeDisabled();
-  setOnline(true);
+  await setOnline(true);
   await press('Send request');
 
   await screen.findByRole('button', { name: 'Book another person' });

@@ -86,7 +86,7 @@ test('1,000 venues scroll by, and are fetched again, without any card rendering 
   expect(list.findAllByType('Photo').length).toBeLessThan(TOTAL / 5);
 
   setOnline(false);
-  setOnline(true);
+  await setOnline(true);
   const calls = () =>
     jest
       .mocked(fetch)

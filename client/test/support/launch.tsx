@@ -10,6 +10,7 @@ import {
 import { Linking } from 'react-native';
 
 import { App } from '@/app/app';
+import { en } from '@/locales/en';
 import { tokenVault } from '@/services/device/token-vault';
 import { navigationRef } from '@/services/navigation';
 
@@ -55,7 +56,15 @@ export async function press(name, role = 'button') {
   await act(async () => void fireEvent.press(control));
 }
 
-export function setOnline(isInternetReachable) {
+export const offlineBanner = () => screen.queryByText(en.common.offline);
+
+/** The system's word on the network. Being connected counts only once the server has answered. */
+export function setNetwork(state) {
   const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
-  act(() => listener({ isInternetReachable }));
+  act(() => listener(state));
+}
+
+export async function setOnline(isConnected) {
+  setNetwork({ isConnected });
+  if (isConnected) await waitFor(() => expect(offlineBanner()).toBeNull());
 }
