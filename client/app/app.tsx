@@ -23,9 +23,9 @@ export function App(): ReactElement | null {
   const [store, setStore] = useState<AppStore | null>(null);
 
   useEffect(() => {
-    void Promise.all([openStore(), loadFonts()]).then(([opened]) =>
-      setStore(opened),
-    );
+    // The system's fonts are better than a splash screen that never goes.
+    const fonts = loadFonts().catch(crashReports.record);
+    void Promise.all([openStore(), fonts]).then(([opened]) => setStore(opened));
   }, []);
 
   useEffect(() => {

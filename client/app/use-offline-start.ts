@@ -1,2 +1,8 @@
-/** A phone holds the whole app already. */
-export function useOfflineStart(): void {}
+import { useEffect } from 'react';
+
+import { loadLaterScreens } from './navigation/later-screen';
+
+/** A release holds the whole app, but Expo Go fetches the later screens, which it could not do once offline. */
+export function useOfflineStart(): void {
+  useEffect(() => void loadLaterScreens().catch(() => undefined), []);
+}

@@ -48,11 +48,12 @@ export async function openStore(): Promise<AppStore> {
     },
   );
 
-  const token = await tokenVault.read();
+  // A keystore that cannot be read costs a sign-in, and not the launch.
+  const token = await tokenVault.read().catch(() => null);
   // The iOS Keychain outlives a reinstall, so a token with no user is a previous install's.
   if (token && selectUser(store.getState()))
     store.dispatch(tokenReceived(token));
-  else if (token) await tokenVault.write(null);
+  else if (token) void tokenVault.write(null);
 
   return { ...store, flush: persistor.flush };
 }
