@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useSpokenAlert } from '@/hooks/use-spoken-alert';
 import { tones } from '@/theme';
 
 import { Row, Stack } from './layout';
@@ -25,6 +26,8 @@ export function Field({
   counter,
   children,
 }: FrameProps): ReactElement {
+  useSpokenAlert(error);
+
   return (
     <Stack gap="sm">
       <Text variant="label">{label}</Text>

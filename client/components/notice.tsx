@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useSpokenAlert } from '@/hooks/use-spoken-alert';
 import { radius, space, type Tone, tones } from '@/theme';
 
 import type { IconName } from './icon';
@@ -24,6 +25,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { color, tint } = tones[tone];
+  useSpokenAlert(tone === 'danger' ? message : undefined);
   return (
     <Stack gap="sm" style={[styles.notice, { backgroundColor: tint }]}>
       <IconRow

@@ -8,6 +8,7 @@ import { Icon } from '@/components/icon';
 import { Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useLanguage } from '@/hooks/use-language';
+import { useSpokenAlert } from '@/hooks/use-spoken-alert';
 import type { Failure } from '@/services/api/failure';
 import { useStaffBookingQuery } from '@/services/api/staff';
 import { radius, space, type Tone, tones } from '@/theme';
@@ -75,11 +76,11 @@ interface BannerProps {
 
 function Banner({ tone, title, message }: BannerProps): ReactElement {
   const { color, tint } = tones[tone];
+  useSpokenAlert(title);
   return (
     <Stack
       accessible
       role="alert"
-      aria-live="assertive"
       gap="sm"
       align="center"
       style={[styles.banner, { backgroundColor: tint }]}
