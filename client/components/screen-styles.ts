@@ -4,6 +4,8 @@ import { colors, sizes, space } from '@/theme';
 
 export const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
+  // The tab bar clears the home bar.
+  screenInTabs: { paddingBottom: 0 },
   body: { flex: 1 },
   bodyGrey: { backgroundColor: colors.field },
   column: {

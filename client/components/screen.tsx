@@ -9,17 +9,18 @@ import {
 } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
+  type ScrollView,
   type StyleProp,
   View,
   type ViewStyle,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useLanguage } from '@/hooks/use-language';
+import { useSafePadding } from '@/hooks/use-safe-padding';
 import { useWaitingCount } from '@/hooks/use-waiting-count';
 
+import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { OfflineBanner } from './offline-banner';
@@ -68,7 +69,7 @@ export function Screen({
   const { t, digits } = useLanguage();
   const navigation = use(NavigationContext);
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
-  const insets = useSafeAreaInsets();
+  const safePadding = useSafePadding();
   const column = [styles.column, wide && styles.columnWide];
   // A phone that reopened on the staff's side has nothing beneath it.
   const stepBack = (): void =>
@@ -90,12 +91,7 @@ export function Screen({
   );
 
   return (
-    <View
-      style={[
-        styles.screen,
-        { paddingTop: insets.top, paddingBottom: inTabs ? 0 : insets.bottom },
-      ]}
-    >
+    <View style={[styles.screen, safePadding, inTabs && styles.screenInTabs]}>
       {/* Android draws edge to edge, so it too leaves the keyboard to the app. */}
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <View style={handleBack && !hideTitle && styles.headerRule}>
@@ -127,14 +123,13 @@ export function Screen({
         </View>
         <OfflineBanner />
         {scroll ? (
-          <ScrollView
+          <FormScrollView
             ref={scrollRef}
             style={[styles.body, grey && styles.bodyGrey]}
             contentContainerStyle={contentStyle(wide)}
-            keyboardShouldPersistTaps="handled"
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.body, grey && styles.bodyGrey]}>{children}</View>
         )}

@@ -4,7 +4,7 @@ import DateTimePicker, {
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { notificationAsync } from 'expo-haptics';
-import { Linking, Platform } from 'react-native';
+import { Linking, Modal, Platform } from 'react-native';
 
 import { confirmedBooking } from '../../e2e/support/scenes';
 import {
@@ -73,7 +73,7 @@ test('staff can call the customer, and accept only while online', async () => {
 
   setOnline(false);
   expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
-  setOnline(true);
+  await setOnline(true);
   await press('Accept');
   await screen.findByText('Your answer has been sent.');
   expect((await stored()).status).toBe('confirmed');
@@ -93,6 +93,29 @@ test('a reason typed before the dialog was closed is still there', async () => {
   await press('Decline request');
   await screen.findByText('Your answer has been sent.');
   expect((await stored()).declineReason).toBe('No water today');
+});
+
+test('a booking is cancelled from the agenda, on iOS within the one modal', async () => {
+  const salon = await standIn.registerVenue();
+  const customer = await standIn.signIn();
+  const { id } = await confirmedBooking(salon, customer, '2027-01-07 17:00');
+  await launch('/staff/agenda?date=2027-01-07', { as: salon.staff });
+  await press(/Noura Hassan/);
+  await press(/^Cancel/);
+  await press('Another reason', 'radio');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(
+    Platform.OS === 'ios' ? 1 : 2,
+  );
+
+  fireEvent.changeText(
+    screen.getByLabelText('Message to the customer'),
+    'No water today',
+  );
+  await act(async () =>
+    fireEvent.press(screen.getAllByRole('button', { name: /^Cancel/ }).at(-1)),
+  );
+  await waitFor(() => expect(screen.UNSAFE_queryByType(Modal)).toBeNull());
+  expect((await customer.get(`/bookings/${id}`)).status).toBe('cancelled');
 });
 
 test('the phone reopens on the side that was last used', async () => {

@@ -21,6 +21,8 @@ export function SessionRenewal({
   return (
     <>
       <View
+        // Or hiding it would make a phone take the screens out and put them back.
+        collapsable={false}
         aria-hidden={expired}
         {...Platform.select({ web: { inert: expired } })}
         style={styles.screens}

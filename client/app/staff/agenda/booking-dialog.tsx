@@ -27,19 +27,26 @@ export function BookingDialog({
   const answering = useAnswer(booking);
 
   return (
-    <Dialog title={t('staff.booking.title')} onClose={onClose}>
-      {hasChanged(opened, booking) && (
-        <Notice tone="blue" message={answering.explain(booking)} />
+    <AnswerButtons
+      booking={booking}
+      answering={answering}
+      onAnswered={onClose}
+      layout={(buttons, question) => (
+        <Dialog
+          title={t('staff.booking.title')}
+          above={question}
+          onClose={onClose}
+        >
+          {hasChanged(opened, booking) && (
+            <Notice tone="blue" message={answering.explain(booking)} />
+          )}
+          <BookingDetails
+            booking={booking}
+            badge={<StatusBadge status={booking.status} />}
+          />
+          {buttons}
+        </Dialog>
       )}
-      <BookingDetails
-        booking={booking}
-        badge={<StatusBadge status={booking.status} />}
-      />
-      <AnswerButtons
-        booking={booking}
-        answering={answering}
-        onAnswered={onClose}
-      />
-    </Dialog>
+    />
   );
 }

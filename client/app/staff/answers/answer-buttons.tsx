@@ -1,5 +1,5 @@
 import { decide, factsOf, type StaffBooking } from '@venue-booking/core';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Button, type ButtonProps } from '@/components/button';
 import { ConfirmDialog } from '@/components/confirm-dialog';
@@ -31,13 +31,23 @@ interface AnswerButtonsProps {
   booking: StaffBooking;
   answering: Answering;
   onAnswered?(): void;
+  /** Places the buttons and their dialog, when these cannot stand together. */
+  layout?(buttons: ReactElement, dialog: ReactNode): ReactElement;
 }
+
+const together = (buttons: ReactElement, dialog: ReactNode): ReactElement => (
+  <>
+    {buttons}
+    {dialog}
+  </>
+);
 
 /** Whatever the rules let staff do to a booking now, and the dialogs that some of it needs. */
 export function AnswerButtons({
   booking,
   answering,
   onAnswered,
+  layout = together,
 }: AnswerButtonsProps): ReactElement {
   const { t } = useLanguage();
   const now = useNow();
@@ -77,7 +87,7 @@ export function AnswerButtons({
     onClose: () => setAsking(null),
   };
 
-  return (
+  return layout(
     <Row wrap>
       {BUTTONS.filter(
         ([action]) => decide(factsOf(booking), action, 'staff', now).allowed,
@@ -94,7 +104,8 @@ export function AnswerButtons({
           {...look}
         />
       ))}
-
+    </Row>,
+    <>
       {asking === 'propose' && <ProposeDialog {...dialog} />}
       {(asking === 'decline' || asking === 'cancel') && (
         <ReasonDialog
@@ -114,6 +125,6 @@ export function AnswerButtons({
           onClose={dialog.onClose}
         />
       )}
-    </Row>
+    </>,
   );
 }
