@@ -1,10 +1,4 @@
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { loadAsync } from 'expo-font';
 import { createRef } from 'react';
 import {
@@ -22,6 +16,7 @@ import { openDestination } from '@/services/notifications/destinations';
 import {
   launch,
   offlineBanner,
+  press,
   setNetwork,
   setOnline,
   standIn,
@@ -32,11 +27,6 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   loadAsync: jest.fn(async () => {}),
 }));
-
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 describe('the launch', () => {
   test('goes on without the fonts', async () => {
