@@ -25,13 +25,7 @@ const fieldsOf = (object: object): string =>
   JSON.stringify(object).slice(1, -1);
 
 export function cardOf(venue: VenueRow): VenueCard {
-  const {
-    id,
-    lat,
-    lng,
-    fromPriceMinor: priceMinor,
-    fromCurrency: currency,
-  } = venue;
+  const { id, fromPriceMinor: priceMinor, fromCurrency: currency } = venue;
   const { timeZone, hours, specialHours } = scheduleOf(venue);
   const lasting: Omit<VenueSummary, keyof Changing> = Object.assign(
     venueListing(venue),
@@ -41,7 +35,7 @@ export function cardOf(venue: VenueRow): VenueCard {
     },
   );
   const lastingJson = Buffer.from(fieldsOf(lasting)).toString('latin1');
-  return { id, lat, lng, timeZone, hours, specialHours, lastingJson };
+  return { id, timeZone, hours, specialHours, lastingJson };
 }
 
 export function summaryJson(

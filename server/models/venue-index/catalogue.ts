@@ -12,12 +12,12 @@ import type { Keyset, PageRequest } from '../keyset';
 import { PlaceTree } from './place-tree';
 import { WordIndex } from './word-index';
 
-export interface Listed extends Position {
+export interface Listed {
   id: string;
 }
 
-/** What a venue is found by, besides its place. */
-interface Terms {
+/** What a venue is found by. */
+interface Terms extends Position {
   category: Category;
   searchText: string;
 }
@@ -47,18 +47,23 @@ function precedes(a: Keyset, b: Keyset): boolean {
 /** Venues by place, category and name. Each has a numbered slot, so that a set of them is a set of bits. */
 export class Catalogue<Venue extends Listed> {
   readonly #venues: Venue[] = [];
+  // Plain numbers lie side by side in memory, which a search reads far faster than it does objects.
+  readonly #lats: number[] = [];
+  readonly #lngs: number[] = [];
   readonly #slotById = new Map<string, number>();
   readonly #listed = new TypedFastBitSet();
   readonly #byCategory = new Map<Category, TypedFastBitSet>();
   readonly #byWord = new WordIndex();
-  readonly #byPlace = new PlaceTree((slot) => this.#at(slot));
+  readonly #byPlace = new PlaceTree((slot) => this.#positionOf(slot));
 
   /** Adds the venue, or replaces what was known of it. */
-  list(venue: Venue, { category, searchText }: Terms): void {
+  list(venue: Venue, { lat, lng, category, searchText }: Terms): void {
     this.unlist(venue.id);
     const slot = this.#slotById.get(venue.id) ?? this.#venues.length;
     this.#slotById.set(venue.id, slot);
     this.#venues[slot] = venue;
+    this.#lats[slot] = lat;
+    this.#lngs[slot] = lng;
     this.#listed.add(slot);
     this.#inCategory(category).add(slot);
     this.#byWord.add(slot, searchText);
@@ -88,10 +93,11 @@ export class Catalogue<Venue extends Listed> {
 
     const visit = (slot: number): void => {
       if (!wanted.has(slot)) return;
-      const venue = this.#at(slot);
-      if (bounds && !isInside(venue, bounds)) return;
-      const key = Math.round(distanceM(origin, venue));
+      const position = this.#positionOf(slot);
+      if (bounds && !isInside(position, bounds)) return;
+      const key = Math.round(distanceM(origin, position));
       if (key > reachM()) return;
+      const venue = this.#venues[slot] as Venue;
       const match = { key, id: venue.id, venue };
       if (!precedes(page, match)) return;
       nearest.splice(
@@ -114,8 +120,8 @@ export class Catalogue<Venue extends Listed> {
     return nearest;
   }
 
-  #at(slot: number): Venue {
-    return this.#venues[slot] as Venue;
+  #positionOf(slot: number): Position {
+    return { lat: this.#lats[slot] ?? NaN, lng: this.#lngs[slot] ?? NaN };
   }
 
   #inCategory(category: Category): TypedFastBitSet {
