@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
 import { persistReducer, persistStore } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
@@ -54,6 +55,9 @@ export async function openStore(): Promise<AppStore> {
   if (token && selectUser(store.getState()))
     store.dispatch(tokenReceived(token));
   else if (token) void tokenVault.write(null);
+
+  // Writing is spread over timers, which a closing page or a suspended app never runs.
+  AppState.addEventListener('change', () => void persistor.flush());
 
   return { ...store, flush: persistor.flush };
 }
