@@ -247,6 +247,7 @@ test('each error stands beside its field, names its cause and loses nothing', as
     await expect(page.getByText(`Step ${step} of 4`)).toBeVisible();
   }
   await button(page, 'Publish my venue').click();
+  await button(page, 'Start receiving requests').click();
   await expect(page).toHaveURL('/staff');
 
   const venue = await owner.get('/business/venue');

@@ -39,3 +39,37 @@ test('a family member is added, edited and deleted under Profile', async ({
   await button(page, 'Delete').click();
   await expect(shown(page, 'No family members yet')).toBeVisible();
 });
+
+test('typed details are not lost without a question, and a failed call leaves a way on', async ({
+  open,
+  standIn,
+}) => {
+  const customer = await standIn.signIn();
+  const page = await open('/profile/family', {
+    as: customer,
+    expectedErrors: /ERR_FAILED/,
+  });
+  const failAll = (method) =>
+    page.route('**/api/me/family{,/*}', (route) =>
+      route.request().method() === method ? route.abort() : route.continue(),
+    );
+
+  await button(page, 'Add family member').click();
+  await page.getByLabel('Name', { exact: true }).fill('Sara');
+  await button(page, 'Close').click();
+  await button(page, 'Keep writing').click();
+  await choice(page, 'Daughter').click();
+
+  await failAll('GET');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'could not be refreshed')).toBeVisible();
+  await failAll('DELETE');
+  await button(page, 'Try again').click();
+
+  await button(page, 'Delete Sara').click();
+  await button(page, 'Delete').click();
+  await expect(shown(page, 'We could not reach the server')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Delete').click();
+  await expect(shown(page, 'No family members yet')).toBeVisible();
+});

@@ -43,15 +43,17 @@ export function FormDialog<Input extends FieldValues, Output>({
           onPress={handleSave}
         />
       }
+      above={
+        asking && (
+          <DiscardDialog
+            title={t('common.leave.unsaved')}
+            onStay={() => setAsking(false)}
+            onDiscard={onClose}
+          />
+        )
+      }
     >
       {typeof children === 'function' ? children(handleSave) : children}
-      {asking && (
-        <DiscardDialog
-          title={t('common.leave.unsaved')}
-          onStay={() => setAsking(false)}
-          onDiscard={onClose}
-        />
-      )}
     </Dialog>
   );
 }
