@@ -50,7 +50,8 @@ export function createApp(
     const method = route.method.toLowerCase() as Lowercase<Route['method']>;
     app[method](`/api${route.path}`, dispatch(runtime, rateLimit, route));
   }
-  app.use('/api', notFound);
+  // A script that takes this server for the stand-in must not get the app's page and a 200.
+  app.use(['/api', '/stand-in'], notFound);
 
   if (webFolder) app.use(webApp(webFolder));
   return app.use(notFound, handleErrors(log));

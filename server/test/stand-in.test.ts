@@ -103,5 +103,5 @@ test('faults strike the next calls in order, and only a dropped reply does the w
 test('the real server has none of the controls', async () => {
   const { url } = await startApi('sqlite');
   await supertest(url).post('/stand-in/reset').send({}).expect(404);
-  await supertest(url).get('/stand-in/messages').accept('json').expect(404);
+  await supertest(url).get('/stand-in/messages').expect(404);
 });

@@ -43,7 +43,12 @@ test('hashed files are precompressed and immutable, and every page is the app, u
 
 test('a missing file or route is not answered with the app', async () => {
   const site = await serveBuild();
-  for (const path of ['/_expo/main-old.js', '/assets/gone.png', '/api/nowhere'])
+  for (const path of [
+    '/_expo/main-old.js',
+    '/assets/gone.png',
+    '/api/nowhere',
+    '/stand-in/messages',
+  ])
     expect(outcome(await site.get(path).accept('html'))).toBe('404 not_found');
   await site.get('/icon.png').accept('png').expect(404);
 });
