@@ -89,7 +89,7 @@ for (const locale of LOCALES) {
     await inspectDialog(/Break|استراحة/, 'staff-block');
     await inspectDialog(/^21:00|^٢١:٠٠/, 'staff-new-block');
 
-    await openTab(/Queue|الدور/);
+    await openTab(/Queue|الانتظار/);
     await inspectDialog(/Give a number|إعطاء رقم/, 'staff-number');
     await press(/Call next|نداء التالي/);
     await inspect(page, 'staff-queue');
