@@ -1,4 +1,10 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { loadAsync } from 'expo-font';
 import { createRef } from 'react';
 import {
@@ -75,6 +81,19 @@ test('a dialog makes way for the screen that a notification opens', async () => 
 
   act(() => openDestination({ screen: 'Booking', bookingId: id }));
   await screen.findByRole('button', { name: 'Cancel request' });
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
+test('discarding a dialog’s changes closes it with its question, on iOS within the one modal', async () => {
+  await launch('/profile', { as: await standIn.signIn() });
+  await press('Change name');
+  fireEvent.changeText(screen.getByDisplayValue('Noura Hassan'), 'Noura');
+  await press('Close');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(
+    Platform.OS === 'ios' ? 1 : 2,
+  );
+
+  await press('Leave');
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });
 
