@@ -25,11 +25,11 @@ export function DayHours({
   shifts: readonly Shift[];
   bold?: boolean;
 }): ReactElement {
-  const { t } = useLanguage();
+  const { t, dates } = useLanguage();
   const lines = shifts.map(({ open, close }) =>
     open === close && open === '00:00'
       ? t('hours.allDay')
-      : `${open} – ${close}`,
+      : dates.timeRange(open, close),
   );
   return (
     <View style={styles.times}>

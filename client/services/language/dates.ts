@@ -103,6 +103,11 @@ export function dateFormats(locale: Locale, t: T) {
     return clockTimeOf(minuteOfDayAt(instantOf(when), timeZone));
   }
 
+  /** "18:00 – 21:00". Android lays out text with no letters left to right, unless a mark says otherwise. */
+  function timeRange(from: string, until: string): string {
+    return `${locale === 'ar' ? '\u200F' : ''}${from} – ${until}`;
+  }
+
   /** "7 January, 29 Rajab at 18:30", for toasts and alerts. */
   function moment(when: When, timeZone: string): string {
     const date = localDateAt(instantOf(when), timeZone);
@@ -146,6 +151,7 @@ export function dateFormats(locale: Locale, t: T) {
     months,
     spoken,
     time,
+    timeRange,
     moment,
     relativeDay,
     zoneNote,

@@ -44,7 +44,9 @@ export function ProposeDialog({
     const shifts = shiftsOn(venue, localDateAt(start, venue.timeZone));
     if (shifts.length === 0) return t('staff.propose.closedThatDay');
     return t('staff.propose.outsideHours', {
-      hours: shifts.map(({ open, close }) => `${open} – ${close}`).join(' · '),
+      hours: shifts
+        .map(({ open, close }) => dates.timeRange(open, close))
+        .join(' · '),
     });
   }
 
