@@ -1,5 +1,5 @@
 import { button, field, tab } from './support/controls';
-import { expect, test } from './support/journey';
+import { expect, SESSION_ENDING, test } from './support/journey';
 import { choosePhotos, DESKTOP, photo } from './support/website';
 
 async function openPortal(open, standIn, path, device = {}) {
@@ -196,7 +196,9 @@ test('a paused venue leaves the list until it is resumed', async ({
   open,
   standIn,
 }) => {
-  const { page } = await openPortal(open, standIn, '/business');
+  const { page } = await openPortal(open, standIn, '/business', {
+    expectedErrors: SESSION_ENDING,
+  });
   const listed = async () => (await standIn.guest.get('/venues')).items.length;
 
   await button(page, 'Pause the venue').click();

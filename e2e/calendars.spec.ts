@@ -132,7 +132,7 @@ test('with Arabic-Indic digits, no Latin digit is shown and none but Latin ones 
     arabicDigits: true,
   });
   const slotsAsked = page.waitForRequest(/slots\?.*date=2027-01-20/);
-  await page.getByRole('radio', { name: ' 20 يناير' }).click();
+  await page.getByRole('radio', { name: ' ٢٠ يناير' }).click();
   await slotsAsked;
   await page.getByRole('radio').filter({ hasText: '١٧:٠٠' }).click();
   expect(await page.locator('body').innerText()).not.toMatch(/\d/);

@@ -1,12 +1,18 @@
 import { deviceStorage } from './support/customer';
 import { inspect } from './support/inspect';
-import { expect, LOCALES, signInOnScreen, test } from './support/journey';
+import {
+  expect,
+  LOCALES,
+  SESSION_ENDING,
+  signInOnScreen,
+  test,
+} from './support/journey';
 
 test('a guest signs in from Profile, gives a name, and leaves nothing behind on signing out', async ({
   open,
   standIn,
 }) => {
-  const page = await open('/profile');
+  const page = await open('/profile', { expectedErrors: SESSION_ENDING });
   await page.getByRole('button', { name: 'Sign in' }).click();
   await signInOnScreen(page, standIn);
 

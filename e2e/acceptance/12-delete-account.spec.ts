@@ -1,4 +1,4 @@
-import { expect, test } from '../support/journey';
+import { expect, SESSION_ENDING, test } from '../support/journey';
 
 const WORDS = {
   en: {
@@ -28,7 +28,11 @@ for (const [locale, words] of Object.entries(WORDS)) {
     await staff.post(`/staff/bookings/${withinTwoHours.id}/accept`);
     const pending = await customer.book(venue, '2027-01-08 17:00');
 
-    const page = await open('/profile', { as: customer, locale });
+    const page = await open('/profile', {
+      as: customer,
+      locale,
+      expectedErrors: SESSION_ENDING,
+    });
     await page.getByRole('button', { name: words.entry }).click();
     await expect(
       page.getByRole('button', { name: words.confirm }),

@@ -5,6 +5,9 @@ import { standInAt, startStandIn } from './stand-in';
 
 export { expect };
 
+/** A call that is on its way as the session ends is refused, which the browser logs. */
+export const SESSION_ENDING = /status of 401/;
+
 export const LOCALES = ['en', 'ar'];
 
 export const test = base.extend({
