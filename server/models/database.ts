@@ -17,7 +17,10 @@ export interface ChannelListener {
 export interface Database {
   dialect: DialectName;
   db: Db;
-  /** Resolves once the work is durable. The work may run again, so it must touch nothing but `db`. */
+  /**
+   * Resolves once the work is durable. The work may run again, so it must touch nothing but `db`.
+   * Statements that it starts together run in that order, and share one round trip.
+   */
   transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Only where several processes can serve one database. */
   openChannel?(listener: ChannelListener): Promise<Channel>;

@@ -8,7 +8,7 @@ import {
   PREPARED_STATEMENTS,
 } from './database';
 import { openPostgresChannel } from './postgres-channel';
-import { batchReads, type Reader } from './postgres-reads';
+import { batchReads, pipelined, type Runner } from './postgres-pipeline';
 import type { Db, Tables } from './tables';
 
 const DEADLOCK = '40P01';
@@ -32,25 +32,69 @@ function statementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-/** A lone read joins a batch. Anything else, such as `begin`, takes a connection and keeps it until released. */
-function connectOnDemand(pool: pg.Pool, read: Reader): PostgresPoolClient {
-  let own: Promise<pg.PoolClient> | undefined;
-
-  async function run(text: string, values: unknown[]): Promise<pg.QueryResult> {
-    const query = { name: statementName(text), text, values };
-    if (!own && text.startsWith('select')) return read(query);
-    return (await (own ??= pool.connect())).query(query);
-  }
+function connectionOf(
+  run: Runner,
+  release = (): void => {},
+): PostgresPoolClient {
   const query = (text: string, values: unknown[]) =>
-    run(text, values).catch(classify);
-  return {
-    query: query as unknown as PostgresPoolClient['query'],
-    release: () =>
+    run({ name: statementName(text), text, values }).catch(classify);
+  return { query: query as unknown as PostgresPoolClient['query'], release };
+}
+
+function kyselyOn(
+  connect: () => PostgresPoolClient,
+  end = async (): Promise<void> => {},
+): Db {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({
+      pool: { connect: async () => connect(), end },
+    }),
+  });
+}
+
+/** A lone read joins a batch. Anything else takes a connection, and keeps it until released. */
+function connectOnDemand(pool: pg.Pool, read: Runner): PostgresPoolClient {
+  let own: Promise<pg.PoolClient> | undefined;
+  return connectionOf(
+    async (query) =>
+      !own && query.text.startsWith('select')
+        ? read(query)
+        : (await (own ??= pool.connect())).query(query),
+    () =>
       void own?.then(
         (client) => client.release(),
         () => {},
       ),
-  };
+  );
+}
+
+const dbByClient = new WeakMap<pg.PoolClient, Db>();
+
+/** Unlike in Kysely's own transactions, statements that are started together share a round trip. They run in that order. */
+async function inTransaction<Result>(
+  pool: pg.Pool,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect().catch(classify);
+  const run = pipelined(client);
+  const db = dbByClient.get(client) ?? kyselyOn(() => connectionOf(run));
+  dbByClient.set(client, db);
+
+  try {
+    const [begun, worked] = await Promise.allSettled([
+      run({ text: 'begin' }).catch(classify),
+      work(db),
+    ]);
+    if (begun.status === 'rejected') throw begun.reason;
+    if (worked.status === 'rejected') throw worked.reason;
+    await run({ text: 'commit' }).catch(classify);
+    return worked.value;
+  } catch (error) {
+    await run({ text: 'rollback' }).catch(classify);
+    throw error;
+  } finally {
+    client.release();
+  }
 }
 
 function openPool(config: pg.ClientConfig): pg.Pool {
@@ -78,14 +122,10 @@ export function openPostgres(connectionString: string): Database {
   };
   const pool = openPool(config);
   const read = batchReads(pool);
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({
-      pool: {
-        connect: async () => connectOnDemand(pool, read),
-        end: () => pool.end(),
-      },
-    }),
-  });
+  const db = kyselyOn(
+    () => connectOnDemand(pool, read),
+    () => pool.end(),
+  );
 
   // Writes lock in one order, but one that spans several venues can still meet another.
   async function transaction<Result>(
@@ -93,7 +133,7 @@ export function openPostgres(connectionString: string): Database {
     retries = DEADLOCK_RETRIES,
   ): Promise<Result> {
     try {
-      return await db.transaction().execute(work);
+      return await inTransaction(pool, work);
     } catch (error) {
       if (!(error instanceof pg.DatabaseError) || error.code !== DEADLOCK)
         throw error;

@@ -21,7 +21,7 @@ import { newId } from '../models/tables';
 import { lockVenue, scheduleOf } from '../models/venues';
 import { requireRoom } from './availability';
 import { advance } from './booking-state';
-import { announce } from './booking-transitions';
+import { saveAndAnnounce } from './booking-transitions';
 import { bookingView } from './booking-views';
 import type { AsUser, Writing } from './context';
 import { found, invalidInput, Refusal } from './refusal';
@@ -29,11 +29,10 @@ import { randomText } from './secrets';
 import { venueRef } from './venue-views';
 import { active } from './venues';
 
-async function requirePendingLimits(
-  { db, now, user }: Writing & AsUser,
+function requirePendingLimits(
+  pending: Pick<BookingRow, 'id' | 'venueId' | 'familyMemberId'>[],
   { venueId, familyMemberId }: BookingRequest,
-): Promise<void> {
-  const pending = await pendingRequestsOf(db, { customerId: user.id, now });
+): void {
   const samePerson = pending.find(
     (other) =>
       other.venueId === venueId && other.familyMemberId === familyMemberId,
@@ -52,8 +51,12 @@ export async function requestBooking(
 ): Promise<Booking> {
   const { db, now, user } = context;
   const { venueId, serviceId, familyMemberId, start } = request;
-  const venue = active(await lockVenue(db, { id: venueId }));
-  const service = await findService(db, { id: serviceId, venueId });
+  const [locked, service, pending] = await Promise.all([
+    lockVenue(db, { id: venueId }),
+    findService(db, { id: serviceId, venueId }),
+    pendingRequestsOf(db, { customerId: user.id, now }),
+  ]);
+  const venue = active(locked);
   if (!service || service.retired) throw new Refusal('not_found');
   const personName = familyMemberId
     ? found(await findMember(db, user.id, familyMemberId)).name
@@ -63,7 +66,7 @@ export async function requestBooking(
   if (Object.keys(fields).length > 0) throw invalidInput(fields);
   if (!isRequestable(scheduleOf(venue), service.durationMin, start, now))
     throw new Refusal('not_a_slot');
-  await requirePendingLimits(context, request);
+  requirePendingLimits(pending, request);
   const span = spanFrom(start, service.durationMin);
   await requireRoom(context, venue, service, span);
 
@@ -92,7 +95,9 @@ export async function requestBooking(
     { action: 'request', actor: 'customer', status: 'pending' },
     now,
   );
-  await insertBooking(db, booking);
-  await announce(context, booking, ['staff', 'requested']);
+  await saveAndAnnounce(context, insertBooking, booking, [
+    'staff',
+    'requested',
+  ]);
   return bookingView(booking, venueRef(venue), now);
 }

@@ -7,6 +7,7 @@ import {
 
 import { type BookingRow, saveBookingState } from '../models/bookings';
 import { retireBookingNews } from '../models/notifications';
+import type { Db } from '../models/tables';
 import { staffOf } from '../models/users';
 import type { VenueRow } from '../models/venues';
 import { advance, asOf, type BookingChange } from './booking-state';
@@ -27,14 +28,19 @@ export function permit(
   return decision.transition;
 }
 
-/** Writes the notifications of a change, and hints at it to the customer and the venue's staff. */
-export async function announce(
+/** Writes a change with its notifications, and hints at it to the customer and the venue's staff. */
+export async function saveAndAnnounce(
   context: Writing,
+  save: (db: Db, booking: BookingRow) => Promise<unknown>,
   booking: BookingRow,
   notice: Transition['notify'],
 ): Promise<void> {
   const { id: bookingId, customerId, venueId, status } = booking;
-  const staff = (await staffOf(context.db, { venueId })).map(({ id }) => id);
+  const [team] = await Promise.all([
+    staffOf(context.db, { venueId }),
+    save(context.db, booking),
+  ]);
+  const staff = team.map(({ id }) => id);
   const concerned = [...new Set([customerId, ...staff])];
   // What was said of its earlier states is no longer worth an alert, a badge or a text.
   if (status !== 'pending')
@@ -71,8 +77,7 @@ export async function applyTransition<Booking extends BookingRow>(
     action === 'expire'
       ? asOf(booking, context.now)
       : advance(booking, { action, actor, status: to }, context.now, change);
-  await saveBookingState(context.db, next);
-  await announce(context, next, notice);
+  await saveAndAnnounce(context, saveBookingState, next, notice);
   return next;
 }
 

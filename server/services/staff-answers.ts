@@ -37,10 +37,12 @@ export async function answer(
   action: BookingAction,
   details?: Details,
 ): Promise<StaffBooking> {
-  const venue = await lockWorkplace(context);
-  const booking = found(
-    await findVenueBooking(context.db, { id, venueId: venue.id }),
-  );
+  const { db, user } = context;
+  const [venue, stored] = await Promise.all([
+    lockWorkplace(context),
+    findVenueBooking(db, { id, venueId: user.venueId }),
+  ]);
+  const booking = found(stored);
   const transition = permit(context, venue, booking, action, 'staff');
   const change = await details?.(venue, booking);
   const changed = await applyTransition(context, booking, transition, change);

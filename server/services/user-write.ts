@@ -25,15 +25,17 @@ export function writeAsUser(
 ): Promise<string> {
   return transact(runtime, async (writing) => {
     const { db, now } = writing;
-    const user = await lockUser(db, { id: userId });
+    const madeAfter = now - KEY_LIFETIME;
+    const [user, earlier] = await Promise.all([
+      lockUser(db, { id: userId }),
+      idempotency && findKey(db, { userId, key: idempotency.key, madeAfter }),
+    ]);
     if (!user) throw new Refusal('unauthorized');
     const perform = async (): Promise<string> =>
       JSON.stringify((await work({ ...writing, user })) ?? null);
     if (!idempotency) return perform();
 
     const { key, fingerprint } = idempotency;
-    const madeAfter = now - KEY_LIFETIME;
-    const earlier = await findKey(db, { userId, key, madeAfter });
     if (earlier && earlier.fingerprint !== fingerprint)
       throw new Refusal('key_reused');
     if (earlier) return earlier.answer;

@@ -9,20 +9,30 @@ interface Read {
   reject(error: unknown): void;
 }
 
-export type Reader = (query: pg.QueryConfig) => Promise<pg.QueryResult>;
+export type Runner = (query: pg.QueryConfig) => Promise<pg.QueryResult>;
 
-/** Waking PostgreSQL costs more than a small read does, so reads that come together travel together. Each still succeeds or fails alone. */
-export function batchReads(pool: pg.Pool): Reader {
+/** Waking PostgreSQL costs more than a small query does, so queries that start together leave in one write. */
+export function pipelined(client: pg.PoolClient): Runner {
+  const { stream } = client.connection;
+  return (query) => {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return client.query(query);
+  };
+}
+
+/** Lets different requests' reads share a round trip. Each still succeeds or fails alone. */
+export function batchReads(pool: pg.Pool): Runner {
   const waiting: Read[] = [];
 
   async function send(reads: Read[]): Promise<void> {
     const client = await pool.connect();
-    client.connection.stream.cork();
-    const answers = reads.map(({ query, resolve, reject }) =>
-      client.query(query).then(resolve, reject),
+    const run = pipelined(client);
+    await Promise.all(
+      reads.map(({ query, resolve, reject }) =>
+        run(query).then(resolve, reject),
+      ),
     );
-    client.connection.stream.uncork();
-    await Promise.all(answers);
     client.release();
   }
 
