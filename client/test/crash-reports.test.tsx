@@ -51,6 +51,7 @@ let spies;
 
 beforeEach(() => {
   jest.clearAllMocks();
+  mockFetchBundle.mockReset();
   // React logs each error that a boundary catches.
   spies = [
     jest.spyOn(console, 'error').mockImplementation(() => {}),
@@ -62,7 +63,7 @@ afterEach(() => spies.forEach((spy) => spy.mockRestore()));
 
 // This comes first, as the screens stay loaded once they have been.
 test('without Firebase, a screen that fails to load offers a restart and the way back', async () => {
-  mockFetchBundle.mockImplementationOnce(() => {
+  mockFetchBundle.mockImplementation(() => {
     throw new Error('The bundle could not be fetched');
   });
   await launch('/staff', { locale: 'ar' });
