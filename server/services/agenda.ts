@@ -17,7 +17,6 @@ import {
   deleteBlock,
   insertBlock,
 } from '../models/blocks';
-import { findService } from '../models/services';
 import { newId } from '../models/tables';
 import { agendaBookings, agendaStarts } from '../models/venue-bookings';
 import { scheduleOf } from '../models/venues';
@@ -87,13 +86,8 @@ export async function blockTime(
   const { db, now } = context;
   const venue = await lockWorkplace(context);
   if (request.end <= now) throw new Refusal('not_a_slot');
-  if (request.serviceId !== null) {
-    const service = await findService(db, {
-      id: request.serviceId,
-      venueId: venue.id,
-    });
-    await requireRoom(context, venue, found(service), request);
-  }
+  if (request.serviceId !== null)
+    await requireRoom(context, venue, request.serviceId, request);
   const block = { ...request, id: newId(), venueId: venue.id };
   await insertBlock(db, block);
   return blockView(block);

@@ -20,11 +20,16 @@ import {
 } from '@venue-booking/core';
 
 import { holdsDuring } from '../models/holds';
-import { findOffer, type ServiceRow, servicesOf } from '../models/services';
+import {
+  findOffer,
+  findService,
+  type ServiceRow,
+  servicesOf,
+} from '../models/services';
 import { findVenue, scheduleOf, type VenueRow } from '../models/venues';
 import type { Context } from './context';
 import { iso } from './iso';
-import { Refusal } from './refusal';
+import { found, Refusal } from './refusal';
 import { active } from './venues';
 
 const NEXT_SLOTS = 3;
@@ -64,12 +69,15 @@ export async function holdsAround(
 export async function requireRoom(
   context: Context,
   venue: VenueRow,
-  service: ServiceRow,
+  serviceId: string,
   span: Span,
   ownId?: string,
 ): Promise<void> {
-  const holds = await holdsAround(context, venue.id, [span], ownId);
-  if (!hasRoom(holds, span, capacityOf(venue, service)))
+  const [service, holds] = await Promise.all([
+    findService(context.db, { id: serviceId, venueId: venue.id }),
+    holdsAround(context, venue.id, [span], ownId),
+  ]);
+  if (!hasRoom(holds, span, capacityOf(venue, found(service))))
     throw new Refusal('slot_taken');
 }
 

@@ -68,7 +68,7 @@ export async function requestBooking(
     throw new Refusal('not_a_slot');
   requirePendingLimits(pending, request);
   const span = spanFrom(start, service.durationMin);
-  await requireRoom(context, venue, service, span);
+  await requireRoom(context, venue, serviceId, span);
 
   const draft: BookingRow = {
     id: newId(),

@@ -35,30 +35,31 @@ export async function saveAndAnnounce(
   booking: BookingRow,
   notice: Transition['notify'],
 ): Promise<void> {
+  const { db, now } = context;
   const { id: bookingId, customerId, venueId, status } = booking;
   const [team] = await Promise.all([
-    staffOf(context.db, { venueId }),
-    save(context.db, booking),
+    staffOf(db, { venueId }),
+    save(db, booking),
   ]);
   const staff = team.map(({ id }) => id);
   const concerned = [...new Set([customerId, ...staff])];
-  // What was said of its earlier states is no longer worth an alert, a badge or a text.
-  if (status !== 'pending')
-    await retireBookingNews(context.db, {
-      bookingId,
-      userIds: JSON.stringify(concerned),
-      now: context.now,
-    });
-  if (notice) {
-    const [audience, kind] = notice;
-    await notify(context, audience === 'staff' ? staff : [customerId], {
-      kind,
-      audience,
-      venueId,
-      bookingId,
-      start: booking.proposedStart ?? booking.start,
-    });
-  }
+  await Promise.all([
+    // What was said of its earlier states is no longer worth an alert, a badge or a text.
+    status !== 'pending' &&
+      retireBookingNews(db, {
+        bookingId,
+        userIds: JSON.stringify(concerned),
+        now,
+      }),
+    notice &&
+      notify(context, notice[0] === 'staff' ? staff : [customerId], {
+        audience: notice[0],
+        kind: notice[1],
+        venueId,
+        bookingId,
+        start: booking.proposedStart ?? booking.start,
+      }),
+  ]);
   context.emit({
     name: 'bookingChanged',
     to: concerned,

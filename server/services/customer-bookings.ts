@@ -13,7 +13,6 @@ import {
   findBooking,
   findCustomerBooking,
 } from '../models/bookings';
-import { findService } from '../models/services';
 import { lockVenue } from '../models/venues';
 import { requireRoom } from './availability';
 import { applyTransition, permit } from './booking-transitions';
@@ -94,11 +93,7 @@ export async function acceptProposal(
   if (seen !== null && seen !== offered) throw new Refusal('wrong_state');
 
   const span = spanFrom(offered, durationOf(booking));
-  const service = await findService(context.db, {
-    id: booking.serviceId,
-    venueId: venue.id,
-  });
-  await requireRoom(context, venue, found(service), span);
+  await requireRoom(context, venue, booking.serviceId, span);
   const changed = await applyTransition(context, booking, transition, span);
   return bookingView(changed, venueRef(venue), context.now);
 }

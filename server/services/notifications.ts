@@ -26,8 +26,8 @@ export async function notify(
   notice: Notice,
 ): Promise<void> {
   const nudges = runtime.settings.SMS_NUDGES && hasNudgeText(notice.kind);
-  for (const userId of userIds)
-    await insertNotification(db, {
+  const insertFor = (userId: string) =>
+    insertNotification(db, {
       id: newId(),
       userId,
       bookingId: null,
@@ -37,6 +37,7 @@ export async function notify(
       nudgeAt: nudges ? now + NUDGE_DELAY : null,
       ...notice,
     });
+  await Promise.all(userIds.map(insertFor));
 }
 
 export async function listNotifications(

@@ -3,12 +3,10 @@ import {
   type Instant,
   isProposable,
   parseTicketPayload,
-  type Span,
   spanFrom,
   type StaffBooking,
 } from '@venue-booking/core';
 
-import { findService } from '../models/services';
 import {
   findVenueBooking,
   type VenueBookingRow,
@@ -49,19 +47,6 @@ export async function answer(
   return staffBookingView(context, venue, changed);
 }
 
-async function requireRoomFor(
-  context: StaffWriting,
-  venue: VenueRow,
-  { id, serviceId }: VenueBookingRow,
-  span: Span,
-): Promise<void> {
-  const service = await findService(context.db, {
-    id: serviceId,
-    venueId: venue.id,
-  });
-  await requireRoom(context, venue, found(service), span, id);
-}
-
 /** Declining and proposing stay allowed after a colleague's proposal, so the status alone cannot show that two answers crossed. */
 function requireSeen(
   { proposedStart }: VenueBookingRow,
@@ -76,7 +61,7 @@ export function accept(
   id: string,
 ): Promise<StaffBooking> {
   return answer(context, id, 'accept', async (venue, booking) => {
-    await requireRoomFor(context, venue, booking, booking);
+    await requireRoom(context, venue, booking.serviceId, booking, id);
     return {};
   });
 }
@@ -105,12 +90,8 @@ export function propose(
     const duration = durationOf(booking);
     if (!isProposable(scheduleOf(venue), duration, proposedStart, context.now))
       throw new Refusal('not_a_slot');
-    await requireRoomFor(
-      context,
-      venue,
-      booking,
-      spanFrom(proposedStart, duration),
-    );
+    const span = spanFrom(proposedStart, duration);
+    await requireRoom(context, venue, booking.serviceId, span, id);
     return { proposedStart };
   });
 }
