@@ -19,11 +19,11 @@ const NUDGES = {
     en: 'Another time was proposed for your booking',
   },
   proposal_accepted: {
-    ar: 'قبل العميل الوقت المقترح',
+    ar: 'قبل العميل الموعد المقترح',
     en: 'A customer accepted your proposed time',
   },
   proposal_declined: {
-    ar: 'رفض العميل الوقت المقترح',
+    ar: 'رفض العميل الموعد المقترح',
     en: 'A customer declined your proposed time',
   },
   cancelled: { ar: 'تم إلغاء حجز', en: 'A booking was cancelled' },
