@@ -173,3 +173,17 @@ test('a 401 on Send leads to sign-in and back to the form as it was, and offline
   await button(page, 'Send request').click();
   await expect(page.getByText('Pending', { exact: true })).toBeVisible();
 });
+
+test('a computer with no network can sign in to a server that runs on it', async ({
+  open,
+  standIn,
+}) => {
+  const page = await open('about:blank');
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator, 'onLine', { value: false }),
+  );
+  await page.goto('/bookings');
+  await signInOnScreen(page, standIn);
+  await expect(page.getByText('No upcoming bookings')).toBeVisible();
+  await expect(page.getByText('You are offline')).toHaveCount(0);
+});

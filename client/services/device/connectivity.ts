@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { MINUTE, SECOND } from '@venue-booking/core';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { serverUrl } from '@/services/api/address';
 import { api } from '@/services/api/api';
@@ -15,7 +15,7 @@ function serverAnswers(): Promise<boolean> {
     method: 'HEAD',
     signal: AbortSignal.timeout(ANSWER_WITHIN),
   }).then(
-    ({ ok }) => ok,
+    ({ status }) => status < 500,
     () => false,
   );
 }
@@ -46,7 +46,8 @@ function watchServer(listener: (online: boolean) => void): () => void {
 
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const stopListening = NetInfo.addEventListener(({ isConnected }) => {
-    if (isConnected !== false) return void ask();
+    // A computer with no network can still reach a server that runs on it.
+    if (isConnected !== false || Platform.OS === 'web') return void ask();
     stopAsking();
     listener(false);
   });
