@@ -1,3 +1,4 @@
+import Feather from '@expo/vector-icons/Feather';
 import plexRegular from '@fontsource/ibm-plex-sans-arabic/files/ibm-plex-sans-arabic-arabic-400-normal.woff2';
 import plexSemibold from '@fontsource/ibm-plex-sans-arabic/files/ibm-plex-sans-arabic-arabic-600-normal.woff2';
 import interRegular from '@fontsource/inter/files/inter-latin-400-normal.woff2';
@@ -25,6 +26,8 @@ export async function loadFonts(): Promise<void> {
       }),
     );
 
+  // Asked for here, the icons draw with the first screen, and do not each render a second time.
+  Feather.loadFont().catch(() => undefined);
   declare('Inter', interRegular, { weight: WEIGHTS.regular });
   declare('Inter', interSemibold, { weight: WEIGHTS.semibold });
   declare('Inter', interBold, { weight: WEIGHTS.bold });
