@@ -63,7 +63,7 @@ describe('being online', () => {
   });
 
   test('ends while the server fails, whatever the system says, and returns by itself', async () => {
-    await standIn.fault('HEAD', '/api/health', '409');
+    await standIn.fault('HEAD', '/api/health', 'drop-reply');
     await launch();
     setNetwork({ isConnected: true, isInternetReachable: true });
     await waitFor(() => expect(offlineBanner()).toBeVisible());

@@ -15,6 +15,7 @@ function serverAnswers(): Promise<boolean> {
     method: 'HEAD',
     signal: AbortSignal.timeout(ANSWER_WITHIN),
   }).then(
+    // Guests behind one carrier's address may be rate limited, and are still online.
     ({ status }) => status < 500,
     () => false,
   );
