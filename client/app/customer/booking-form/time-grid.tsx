@@ -11,6 +11,7 @@ import {
   type ReactElement,
   useCallback,
   useLayoutEffect,
+  useMemo,
   useRef,
 } from 'react';
 
@@ -55,6 +56,7 @@ export const TimeGrid = memo(function TimeGrid({
   onChoose,
 }: TimeGridProps): ReactElement {
   const { t, dates } = useLanguage();
+  const groups = useMemo(() => groupsOf(day), [day]);
 
   // Tiles know their time only from midnight, so those that the next day shares do not render again.
   const midnight = instantAt(day.date, 0, day.timeZone);
@@ -67,7 +69,7 @@ export const TimeGrid = memo(function TimeGrid({
 
   return (
     <Stack gap="lg">
-      {groupsOf(day).map(({ part, slots }) => (
+      {groups.map(({ part, slots }) => (
         <Stack key={part} gap="sm">
           <Stack gap="xs">
             <Text variant="label" color={colors.muted}>
