@@ -33,5 +33,5 @@ export const venueDraftReducer = createReducer<VenueDraft | null>(
 );
 
 export const selectVenueDraft = (state: {
-  personal: { venueDraft?: VenueDraft | null };
-}): VenueDraft | null => state.personal.venueDraft ?? null;
+  personal: { venueDraft: VenueDraft | null };
+}): VenueDraft | null => state.personal.venueDraft;
