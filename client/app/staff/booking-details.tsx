@@ -17,6 +17,7 @@ import { useLanguage } from '@/hooks/use-language';
 import { colors, tones } from '@/theme';
 
 import { personOf } from './booking-words';
+import { CustomerNote } from './customer-note';
 
 interface BookingDetailsProps {
   booking: StaffBooking;
@@ -98,13 +99,7 @@ export function BookingDetails({
             </Text>
           </IconRow>
         )}
-        {booking.note !== null && (
-          <IconRow icon="message-square" color={tones.warning.color}>
-            <Text color={tones.warning.color} userText>
-              {booking.note}
-            </Text>
-          </IconRow>
-        )}
+        {booking.note !== null && <CustomerNote note={booking.note} />}
         {alsoBooked && <AlsoBooked {...alsoBooked} />}
       </Stack>
 

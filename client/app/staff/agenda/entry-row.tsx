@@ -11,7 +11,6 @@ import { View } from 'react-native';
 
 import { DualDate } from '@/components/dual-date';
 import { Icon } from '@/components/icon';
-import { IconRow } from '@/components/icon-row';
 import { Row, Stack } from '@/components/layout';
 import { StatusBadge, Tag } from '@/components/tag';
 import { Text } from '@/components/text';
@@ -21,6 +20,7 @@ import { textLength } from '@/services/device/fonts';
 import { colors, tones } from '@/theme';
 
 import { personOf } from '../booking-words';
+import { CustomerNote } from '../customer-note';
 import { useVenue } from '../use-venue';
 import { blockName, blockScope } from './block-words';
 import type { Entry } from './entries';
@@ -80,13 +80,7 @@ function BookingWords({ booking }: { booking: StaffBooking }): ReactElement {
         <StatusBadge status={booking.status} />
       </Row>
       <Text color={colors.muted}>{what.filter(Boolean).join(' · ')}</Text>
-      {booking.note !== null && (
-        <IconRow icon="message-square" color={tones.warning.color}>
-          <Text color={tones.warning.color} userText>
-            {booking.note}
-          </Text>
-        </IconRow>
-      )}
+      {booking.note !== null && <CustomerNote note={booking.note} />}
       {booking.outsideHours && (
         <Tag tone="warning" label={t('staff.agenda.outsideHours')} />
       )}
