@@ -1,3 +1,4 @@
+import { button } from './support/controls';
 import { deviceStorage } from './support/customer';
 import { inspect } from './support/inspect';
 import {
@@ -57,6 +58,60 @@ test('language and digits change without a reload, reach the account, and are re
   await page.reload();
   await expect(page.getByText('+٩٦٦٥٠١٢٣٤٥٦٧')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
+});
+
+test.describe('a session that ends around a deletion', () => {
+  const DELETED = 'Your account has been deleted';
+
+  async function openDeletion(open, standIn) {
+    const customer = await standIn.signIn();
+    const page = await open('/profile/delete', {
+      as: customer,
+      expectedErrors: /status of 401|net::ERR_/,
+    });
+    await page.getByRole('textbox').fill('delete');
+    return { customer, page };
+  }
+
+  async function expectFarewell(page) {
+    await expect(page.getByText(DELETED)).toBeVisible();
+    await expect(page).toHaveURL('/');
+    await expect(page.getByText('Your session has ended')).toBeHidden();
+    await expect.poll(() => deviceStorage(page)).not.toContain('Noura');
+  }
+
+  test('is confirmed when the reply was lost', async ({ open, standIn }) => {
+    const { page } = await openDeletion(open, standIn);
+    await standIn.fault('DELETE', '/api/me', 'drop-reply');
+    await button(page, 'Delete my account').click();
+    await expectFarewell(page);
+  });
+
+  test('is confirmed when another device deleted the account', async ({
+    open,
+    standIn,
+  }) => {
+    const { customer, page } = await openDeletion(open, standIn);
+    await customer.delete('/me');
+    await expectFarewell(page);
+  });
+
+  test('is not called one while the account stands', async ({
+    open,
+    standIn,
+  }) => {
+    const { customer, page } = await openDeletion(open, standIn);
+    await standIn.fault('DELETE', '/api/me', '401');
+    const asked = page.waitForResponse(/deletion$/);
+    await button(page, 'Delete my account').click();
+    await asked;
+
+    await expect(page.getByText('Your session has ended')).toBeVisible();
+    await standIn.setClock('2027-01-06T06:01:00Z');
+    await signInOnScreen(page, standIn, customer.phone);
+    await expect(page.getByRole('textbox')).toHaveValue('delete');
+    await expect(page.getByText(DELETED)).toBeHidden();
+  });
 });
 
 for (const locale of LOCALES) {

@@ -18,6 +18,14 @@ export const lockUser = rowStatement((db, { id }: { id: string }) =>
     .$castTo<UserRow>(),
 );
 
+export const findDeletedUser = rowStatement((db, { id }: { id: string }) =>
+  db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', id)
+    .where('deletedAt', 'is not', null),
+);
+
 export function findOrCreateUser(
   db: Db,
   user: { phone: string; locale: Locale; createdAt: Instant },

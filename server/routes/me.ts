@@ -1,6 +1,6 @@
 import { profileChange } from '@venue-booking/core/schemas';
 
-import { deleteAccount } from '../services/account-deletion';
+import { deleteAccount, deletionOf } from '../services/account-deletion';
 import { changeProfile, userView } from '../services/profile';
 import { route } from './route';
 
@@ -21,5 +21,10 @@ export const meRoutes = [
     access: 'user',
     status: 204,
     handle: deleteAccount,
+  }),
+  route('GET /users/:id/deletion', {
+    summary: 'Whether an account has been deleted',
+    access: 'public',
+    handle: (context, { params }) => deletionOf(context, params.id),
   }),
 ];

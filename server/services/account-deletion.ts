@@ -1,11 +1,13 @@
+import type { Deletion } from '@venue-booking/core';
+
 import { openBookingsOf } from '../models/bookings';
 import { eraseUser, venueIdsKnowing } from '../models/erasure';
 import { deleteInvitations } from '../models/invitations';
 import { venuesQueuedAt } from '../models/queue-tickets';
-import { staffOf, updateUser } from '../models/users';
+import { findDeletedUser, staffOf, updateUser } from '../models/users';
 import { lockVenue, updateVenue, type VenueRow } from '../models/venues';
 import { applyIfAllowed } from './booking-transitions';
-import type { AsUser, Writing } from './context';
+import type { AsUser, Context, Writing } from './context';
 import { leaveQueue } from './queue';
 import { changeLine } from './queue-line';
 import { found } from './refusal';
@@ -58,4 +60,12 @@ export async function deleteAccount(context: Writing & AsUser): Promise<void> {
 
   await eraseUser(db, user, now);
   emit({ name: 'sessionsEnded', to: [customerId] });
+}
+
+/** Deleting ends the session that a retry would need, so a lost answer is asked for without one. */
+export async function deletionOf(
+  { db }: Context,
+  id: string,
+): Promise<Deletion> {
+  return { deleted: Boolean(await findDeletedUser(db, { id })) };
 }

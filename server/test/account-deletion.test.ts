@@ -47,6 +47,20 @@ describeApi('deleting an account', (start) => {
     expect((await api.guest.get(`/queue/${venue.id}`)).body.waiting).toBe(0);
   });
 
+  test('can be told from a mere sign-out without a session', async () => {
+    const api = await start();
+    const [leaver, sleeper] = [await api.user(), await api.user()];
+    await leaver.delete('/me').expect(204);
+    await sleeper.post('/auth/sign-out').expect(204);
+
+    for (const [id, deleted] of [
+      [leaver.id, true],
+      [sleeper.id, false],
+      ['nobody', false],
+    ])
+      await api.guest.get(`/users/${id}/deletion`).expect(200, { deleted });
+  });
+
   test('leaves no phone, name or note in any table or log, and the number starts afresh', async () => {
     const api = await start();
     const venue = await api.venue();

@@ -14,6 +14,7 @@ const DELIBERATELY_PUBLIC = [
   'GET /photos/:id/card',
   'GET /photos/:id/detail',
   'GET /queue/:venueId',
+  'GET /users/:id/deletion',
   'GET /venues',
   'GET /venues/:id',
   'GET /venues/:id/days',

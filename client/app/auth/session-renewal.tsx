@@ -1,8 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { useSessionStatus } from '@/hooks/use-session';
+import { useAccountDeleted } from '@/hooks/use-account-deleted';
+import { useSessionStatus, useUser } from '@/hooks/use-session';
 import { useAppDispatch } from '@/hooks/use-store';
+import { useDeletionQuery } from '@/services/api/accounts';
 import { signedOut } from '@/services/store/session';
 
 import { laterScreen } from '../navigation/later-screen';
@@ -15,7 +22,7 @@ export function SessionRenewal({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const dispatch = useAppDispatch();
+  const user = useUser();
   const expired = useSessionStatus() === 'expired';
 
   return (
@@ -29,12 +36,25 @@ export function SessionRenewal({
       >
         {children}
       </View>
-      {expired && (
-        <View style={StyleSheet.absoluteFill}>
-          <SignInFlow reason="expired" onBack={() => dispatch(signedOut())} />
-        </View>
-      )}
+      {expired && user && <Renewal userId={user.id} />}
     </>
+  );
+}
+
+function Renewal({ userId }: { userId: string }): ReactElement {
+  const dispatch = useAppDispatch();
+
+  // A deletion ends the session too. Its answer may have been lost, or have gone to another device.
+  const deleted = useDeletionQuery(userId).currentData?.deleted;
+  const handleDeleted = useEffectEvent(useAccountDeleted());
+  useEffect(() => {
+    if (deleted) handleDeleted();
+  }, [deleted]);
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <SignInFlow reason="expired" onBack={() => dispatch(signedOut())} />
+    </View>
   );
 }
 

@@ -1,5 +1,6 @@
 import {
   type CodeSent,
+  type Deletion,
   type Locale,
   SECOND,
   type SignedIn,
@@ -62,6 +63,10 @@ const accountsApi = api.injectEndpoints({
     deleteAccount: build.mutation<null, void>({
       query: () => ({ url: '/me', method: 'DELETE' }),
     }),
+    deletion: build.query<Deletion, string>({
+      query: (userId) => `/users/${userId}/deletion`,
+      keepUnusedDataFor: 0,
+    }),
     me: build.query<User, void>({
       query: () => '/me',
       providesTags: ['Me'],
@@ -80,6 +85,7 @@ export const {
   useVerifyCodeMutation,
   useSignOutMutation,
   useDeleteAccountMutation,
+  useDeletionQuery,
   useMeQuery,
   useUpdateMeMutation,
 } = accountsApi;

@@ -26,6 +26,11 @@ export interface SignedIn {
   user: User;
 }
 
+/** `GET /users/:id/deletion` */
+export interface Deletion {
+  deleted: boolean;
+}
+
 export interface FamilyMember {
   id: string;
   ownerId: string;

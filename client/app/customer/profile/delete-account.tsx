@@ -8,14 +8,11 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
+import { useAccountDeleted } from '@/hooks/use-account-deleted';
 import { useFailureToast } from '@/hooks/use-failure-toast';
 import { useLanguage } from '@/hooks/use-language';
 import { useUser } from '@/hooks/use-session';
-import { useAppDispatch } from '@/hooks/use-store';
 import { useDeleteAccountMutation } from '@/services/api/accounts';
-import type { ScreenProps } from '@/services/navigation';
-import { signedOut } from '@/services/store/session';
-import { showToast } from '@/services/toast';
 
 const CONSEQUENCES = {
   bookings: 'calendar',
@@ -24,11 +21,9 @@ const CONSEQUENCES = {
   venue: 'briefcase',
 } as const;
 
-export function DeleteAccountScreen({
-  navigation,
-}: ScreenProps<'DeleteAccount'>): ReactElement {
+export function DeleteAccountScreen(): ReactElement {
   const { t } = useLanguage();
-  const dispatch = useAppDispatch();
+  const handleDeleted = useAccountDeleted();
   const toastFailure = useFailureToast();
   const isOwner = useUser()?.isOwner;
   const [deleteAccount, { isLoading }] = useDeleteAccountMutation();
@@ -39,12 +34,6 @@ export function DeleteAccountScreen({
   const consequences = (
     Object.keys(CONSEQUENCES) as (keyof typeof CONSEQUENCES)[]
   ).filter((key) => key !== 'venue' || isOwner);
-
-  function handleDeleted(): void {
-    dispatch(signedOut());
-    navigation.reset({ routes: [{ name: 'Customer' }] });
-    showToast('success', t('profile.deletion.done'));
-  }
 
   return (
     <Screen
