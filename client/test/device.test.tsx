@@ -6,6 +6,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { loadAsync } from 'expo-font';
+import { FetchError } from 'expo/src/winter/fetch/FetchErrors';
 import { createRef } from 'react';
 import {
   AccessibilityInfo,
@@ -16,6 +17,7 @@ import {
 } from 'react-native';
 
 import { FormScrollView } from '@/components/form-scroll-view';
+import { en } from '@/locales/en';
 import { tokenVault } from '@/services/device/token-vault';
 import { openDestination } from '@/services/notifications/destinations';
 
@@ -68,6 +70,30 @@ describe('being online', () => {
     setNetwork({ isConnected: true, isInternetReachable: true });
     await waitFor(() => expect(offlineBanner()).toBeVisible());
     await waitFor(() => expect(offlineBanner()).toBeNull());
+  });
+});
+
+describe('a call that fails with the plain error of Expo’s fetch', () => {
+  const { fetch } = globalThis;
+  beforeEach(() => {
+    globalThis.fetch = (...args) =>
+      fetch(...args).catch(({ message }) => {
+        throw new FetchError(message);
+      });
+  });
+  afterEach(() => {
+    globalThis.fetch = fetch;
+  });
+
+  test.each([
+    ['timeout', en.errors.timeout],
+    ['drop-reply', en.errors.unreachable],
+  ])('is worded by its cause: %s', async (fault, words) => {
+    await standIn.fault('GET', '/api/me/family', fault);
+    await launch('/profile/family', { as: await standIn.signIn() });
+    expect(
+      await screen.findByText(words, {}, { timeout: 60_000 }),
+    ).toBeVisible();
   });
 });
 

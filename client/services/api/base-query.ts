@@ -19,8 +19,9 @@ const send = fetchBaseQuery({
   timeout: 10 * SECOND,
 });
 
-function failureFrom(error: FetchBaseQueryError): Failure {
-  if (error.status === 'TIMEOUT_ERROR') return { code: 'timeout' };
+function failureFrom(error: FetchBaseQueryError, request?: Request): Failure {
+  // Not TIMEOUT_ERROR, which rests on the abort's reason: a phone's `fetch` drops that.
+  if (request?.signal.aborted) return { code: 'timeout' };
   return error.status === 'FETCH_ERROR'
     ? { code: 'unreachable' }
     : failureOf(error.data);
@@ -51,7 +52,7 @@ export const baseQuery: BaseQueryFn<
   const serverTime = meta?.response?.headers.get('Date');
   if (serverTime) correctClock(Date.parse(serverTime));
 
-  const failure = error && failureFrom(error);
+  const failure = error && failureFrom(error, meta?.request);
   if (write && !(failure && isInconclusive(failure))) settle(write);
   if (failure?.code === 'unreachable') void NetInfo.refresh();
   // A late answer to an old token says nothing about the present one.
