@@ -1,4 +1,5 @@
 import { button, field, tab } from './support/controls';
+import { inspect } from './support/inspect';
 import { expect, SESSION_ENDING, test } from './support/journey';
 import { choosePhotos, DESKTOP, photo } from './support/website';
 
@@ -58,6 +59,45 @@ test('an owner edits the details and services, and a booking keeps its terms', a
     status: 'pending',
     service: { priceMinor: 4000 },
   });
+});
+
+test('with Arabic-Indic digits, the fields show them, and save the same values', async ({
+  open,
+  standIn,
+}) => {
+  const { page, saved } = await openPortal(open, standIn, '/business/details', {
+    locale: 'ar',
+    arabicDigits: true,
+  });
+  const before = await saved();
+  const position = field(page, /الإحداثيات/);
+  await expect(position).toHaveValue('٢٤٫٧٠٠٠٠٠, ٤٦٫٦٨٠٠٠٠');
+  await expect(field(page, /هاتف/)).toHaveValue('+٩٦٦١١٢٣٤٥٦٧٨');
+  await inspect(page, 'portal-details-digits');
+
+  for (const pasted of [
+    'https://maps.example/#map=17/24.7/46.68',
+    '24.7,46.68',
+  ]) {
+    await position.fill(pasted);
+    await position.blur();
+    await expect(position).toHaveValue(pasted);
+  }
+
+  await tab(page, 'الخدمات').click();
+  await button(page, /^تعديل .قص شعر/).click();
+  const price = field(page, /السعر/);
+  await expect(price).toHaveValue('٤٠٫٠٠');
+  await expect(field(page, /المدة/)).toHaveValue('٦٠');
+  await inspect(page, 'portal-service-digits');
+  await price.press('Home');
+  await price.pressSequentially('12');
+  await price.blur();
+  await expect(price).toHaveValue('١٢٤٠٫٠٠');
+  await button(page, 'حفظ').click();
+  await expect
+    .poll(async () => (await saved()).services)
+    .toEqual([{ ...before.services[0], priceMinor: 124000 }]);
 });
 
 test('changes of hours show their dates and the bookings that they leave out', async ({

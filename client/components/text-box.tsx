@@ -20,9 +20,12 @@ export interface TextBoxProps extends TextInputProps {
   trailing?: ReactNode;
   large?: boolean;
   invalid?: boolean;
-  /** For phone numbers, codes and amounts, which run left to right in Arabic too. */
+  /** For phone numbers, codes and amounts, which run left to right in Arabic too, and are shown in the reader's digits. */
   figures?: boolean;
 }
+
+/** A link, or a comma that would be taken for thousands and may not mean that. */
+const AS_WRITTEN = /[a-z]|\d,\d/i;
 
 /** The bare input. `TextField` adds the label and the error. */
 export function TextBox({
@@ -31,17 +34,23 @@ export function TextBox({
   large,
   invalid,
   figures,
+  value,
   style,
+  onChangeText,
   onFocus,
   onBlur,
   ...rest
 }: TextBoxProps): ReactElement {
-  const { locale, direction } = useLanguage();
+  const { locale, direction, digits } = useLanguage();
   const accent = useAccent();
   const [focused, setFocused] = useState(false);
+  const [typed, setTyped] = useState<string>();
   const { lineHeight, ...font } = fontStyle(locale, 16, 'regular');
   const restingBorder = focused ? accent.color : colors.border;
   const writingDirection = figures ? 'ltr' : 'auto';
+  // Changing what is being typed would move the caret.
+  const inReadersDigits =
+    figures && value && value !== typed && !AS_WRITTEN.test(value);
 
   return (
     <View
@@ -54,7 +63,7 @@ export function TextBox({
       <TextInput
         {...Platform.select({
           web: {
-            dir: rest.value ? writingDirection : direction,
+            dir: value ? writingDirection : direction,
             'aria-invalid': invalid,
           },
         })}
@@ -71,12 +80,18 @@ export function TextBox({
           rest.multiline && [styles.inputMultiline, { lineHeight }],
           style,
         ]}
+        value={inReadersDigits ? digits(value) : value}
+        onChangeText={(text) => {
+          setTyped(text);
+          onChangeText?.(text);
+        }}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);
         }}
         onBlur={(event) => {
           setFocused(false);
+          setTyped(undefined);
           onBlur?.(event);
         }}
         {...rest}

@@ -46,6 +46,22 @@ test('the fields open the right keypads, and the code can be filled in from the 
   });
 });
 
+test('with Arabic-Indic digits, typing on after a wrong code starts a new one', async () => {
+  await launch('/bookings', { locale: 'ar', arabicDigits: true });
+  fireEvent.changeText(
+    await screen.findByLabelText('رقم الجوال'),
+    '0501234567',
+  );
+  fireEvent.press(screen.getByRole('button', { name: 'إرسال الرمز' }));
+  const code = await screen.findByLabelText('رمز التحقق');
+  const right = await standIn.codeFor('+966501234567');
+  fireEvent.changeText(code, right === '111111' ? '٢٢٢٢٢٢' : '١١١١١١');
+  await screen.findByRole('alert');
+
+  fireEvent.changeText(code, `${code.props.value}٧`);
+  expect(code).toHaveDisplayValue('٧');
+});
+
 test('going back leads from the code to the number, and then to the venue', async () => {
   const goBack = () =>
     Platform.OS === 'android'

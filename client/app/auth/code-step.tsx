@@ -29,11 +29,10 @@ interface CodeStepProps {
 
 /** Finds the code in whatever was typed or pasted, even the whole text message. */
 function codeIn(typed: string): string {
-  const digits = toAsciiDigits(typed);
   const wholeCode = new RegExp(
     `(?:^|\\D)(\\d{${LIMITS.codeDigits}})(?!\\d)`,
-  ).exec(digits)?.[1];
-  return wholeCode ?? digits.replace(/\D/g, '').slice(0, LIMITS.codeDigits);
+  ).exec(typed)?.[1];
+  return wholeCode ?? typed.replace(/\D/g, '').slice(0, LIMITS.codeDigits);
 }
 
 export function CodeStep({
@@ -49,7 +48,8 @@ export function CodeStep({
   const [resending, setResending] = useState(false);
   const secondsToResend = useCountdown(resendAt);
 
-  function handleChange(typed: string): void {
+  function handleChange(text: string): void {
+    const typed = toAsciiDigits(text);
     // Typing or pasting after a refused code starts a new one.
     const startsOver =
       error && typed.length > code.length && typed.startsWith(code);

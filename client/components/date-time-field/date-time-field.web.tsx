@@ -41,9 +41,9 @@ export function DateTimeField({
   hint,
   error,
 }: DateTimeFieldProps): ReactElement {
-  const { t, dates, digits } = useLanguage();
+  const { t, dates } = useLanguage();
   const [date, setDate] = useState(localDateAt(initial, timeZone));
-  const [time, setTime] = useState(digits(dates.time(initial, timeZone)));
+  const [time, setTime] = useState(dates.time(initial, timeZone));
   const [pickingDate, setPickingDate] = useState(false);
   const [typing, setTyping] = useState(false);
 
@@ -91,8 +91,7 @@ export function DateTimeField({
             onFocus={() => setTyping(true)}
             onBlur={() => {
               setTyping(false);
-              if (chosen !== null)
-                setTime(digits(dates.time(chosen, timeZone)));
+              if (chosen !== null) setTime(dates.time(chosen, timeZone));
             }}
           />
         </View>

@@ -30,7 +30,7 @@ export function ShiftRow({
   onChange,
   onRemove,
 }: ShiftRowProps): ReactElement {
-  const { t, digits, fieldError } = useLanguage();
+  const { t, fieldError } = useLanguage();
   const w = useWords();
   const read = parseShiftTimes(value);
   const error = fieldError(
@@ -50,7 +50,7 @@ export function ShiftRow({
     return (
       <TextBox
         aria-label={label}
-        value={value[end] === understood ? digits(understood) : value[end]}
+        value={value[end]}
         invalid={Boolean(errors?.[end])}
         figures
         selectTextOnFocus
