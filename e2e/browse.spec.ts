@@ -152,6 +152,8 @@ test('the map library comes only with the map, and tiles only when the operator 
       json: {
         publicUrl: null,
         mapTileUrl: `${standIn.url}/tiles/{z}/{x}/{y}.svg`,
+        mapTileCredit: '© <b>Mappers</b> 2027',
+        mapTileCreditUrl: 'https://mappers.example/licence',
       },
     }),
   );
@@ -164,6 +166,9 @@ test('the map library comes only with the map, and tiles only when the operator 
   await button(page, 'Show the map').click();
   await expect(page.locator('img[src*="/tiles/"]').first()).toBeVisible();
   await expect(page.getByText('Made with Natural Earth')).toBeHidden();
+  await expect(
+    page.getByRole('link', { name: '© <b>Mappers</b> 2027' }),
+  ).toHaveAttribute('href', 'https://mappers.example/licence');
   expect(await fetched()).toContain('leaflet');
 });
 

@@ -72,6 +72,8 @@ const settingsSchema = v.object({
     ),
   ),
   MAP_TILE_URL: v.optional(webAddress),
+  MAP_TILE_CREDIT: v.optional(v.string()),
+  MAP_TILE_CREDIT_URL: v.optional(webAddress),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;

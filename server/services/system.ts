@@ -12,5 +12,7 @@ export function appConfig({ runtime: { settings } }: Context): AppConfig {
   return {
     publicUrl: settings.PUBLIC_URL ?? null,
     mapTileUrl: settings.MAP_TILE_URL ?? null,
+    mapTileCredit: settings.MAP_TILE_CREDIT ?? null,
+    mapTileCreditUrl: settings.MAP_TILE_CREDIT_URL ?? null,
   };
 }

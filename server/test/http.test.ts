@@ -107,10 +107,19 @@ describeApi('requests of any kind', (start) => {
 
   test("the content security policy admits the operator's tiles and no other origin", async () => {
     const MAP_TILE_URL = 'https://{s}.tiles.example/{z}/{x}/{y}.png';
+    const MAP_TILE_CREDIT = '© Mappers';
+    const MAP_TILE_CREDIT_URL = 'https://mappers.example/licence';
     const { headers, body } = await (
-      await start({ settings: { MAP_TILE_URL } })
+      await start({
+        settings: { MAP_TILE_URL, MAP_TILE_CREDIT, MAP_TILE_CREDIT_URL },
+      })
     ).guest.get('/config');
-    expect(body).toEqual({ publicUrl: null, mapTileUrl: MAP_TILE_URL });
+    expect(body).toEqual({
+      publicUrl: null,
+      mapTileUrl: MAP_TILE_URL,
+      mapTileCredit: MAP_TILE_CREDIT,
+      mapTileCreditUrl: MAP_TILE_CREDIT_URL,
+    });
     expect(
       new Set(headers['content-security-policy'].match(/\w+:\/\/[^ ;]+/g)),
     ).toEqual(new Set(['https://*.tiles.example']));

@@ -34,14 +34,6 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.page,
     boxShadow: shadows.pin,
   },
-  credit: {
-    position: 'absolute',
-    bottom: 0,
-    start: 0,
-    paddingHorizontal: space.sm,
-    borderTopEndRadius: radius.tile,
-    backgroundColor: colors.page,
-  },
   pinName: {
     position: 'absolute',
     width: NAME_BOX.width,

@@ -16,6 +16,7 @@ import { useConfigQuery } from '@/services/api/venues';
 import { IconButton } from '../icon-button';
 import { Divider } from '../layout';
 import { LeafletMarker, LeafletPin } from './leaflet-marker';
+import { MapCredit } from './map-credit';
 import type { MapProps } from './map-props';
 import { HereMark } from './marks';
 import { OutlineLayer } from './outline-layer';
@@ -125,6 +126,11 @@ export function LeafletMap({
         <>
           {!tileUrl && !config.isLoading && <OutlineLayer map={map} />}
           {!tileUrl && onPinPress && <PinNames map={map} pins={pins} />}
+          {tileUrl && config.data?.mapTileCredit && (
+            <MapCredit url={config.data.mapTileCreditUrl}>
+              {config.data.mapTileCredit}
+            </MapCredit>
+          )}
           {here && (
             <LeafletMarker map={map} position={here}>
               <HereMark />

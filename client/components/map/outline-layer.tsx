@@ -14,6 +14,7 @@ import { colors, mapColors } from '@/theme';
 
 import { Text } from '../text';
 import { LeafletMarker } from './leaflet-marker';
+import { MapCredit } from './map-credit';
 import { useView } from './use-view';
 
 import { styles } from './leaflet-map-styles';
@@ -85,9 +86,7 @@ export function OutlineLayer({ map }: { map: Leaflet.Map }): ReactElement {
           </Text>
         </LeafletMarker>
       ))}
-      <Text variant="caption" userText style={styles.credit}>
-        {t('places.mapCredit')}
-      </Text>
+      <MapCredit>{t('places.mapCredit')}</MapCredit>
     </>
   );
 }

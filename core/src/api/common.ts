@@ -18,4 +18,6 @@ export interface Page<Item> extends Items<Item> {
 export interface AppConfig {
   publicUrl: string | null;
   mapTileUrl: string | null;
+  mapTileCredit: string | null;
+  mapTileCreditUrl: string | null;
 }
