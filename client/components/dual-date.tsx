@@ -4,17 +4,18 @@ import { View } from 'react-native';
 
 import { useLanguage } from '@/hooks/use-language';
 import { instantOf, type When } from '@/services/language/dates';
+import type { Language } from '@/services/language/language';
 import { colors } from '@/theme';
 
 import { Text } from './text';
 
-type Subject =
-  /** A whole day, or with `until` a run of days. */
-  | { date: LocalDate; until?: LocalDate }
-  /** A moment, or with `end` a stretch of time, at a venue. */
-  | { at: When; end?: When; timeZone: string };
+/** A whole day, or with `until` a run of days. */
+type Days = { date: LocalDate; until?: LocalDate };
 
-type DualDateProps = Subject & {
+/** A moment, or with `end` a stretch of time, at a venue. */
+type Timed = { at: When; end?: When; timeZone: string };
+
+type DualDateProps = (Days | Timed) & {
   /** `caption` is one small line; `stacked` sets the time large above the dates. */
   variant?: 'regular' | 'caption' | 'stacked';
   /** Given, a `caption` drops the years and starts with "Today", "Tomorrow" or the weekday. */
@@ -29,6 +30,16 @@ const present = (
   parts: (string | null | undefined)[],
   separator: string,
 ): string => parts.filter(Boolean).join(separator);
+
+function clockTimes(
+  { at, end, timeZone }: Timed,
+  dates: Language['dates'],
+): string {
+  const from = dates.time(at, timeZone);
+  return end === undefined
+    ? from
+    : dates.timeRange(from, dates.time(end, timeZone));
+}
 
 /** Every date that the app shows: Gregorian and Hijri together, in the venue's zone. */
 export function DualDate({
@@ -49,14 +60,7 @@ export function DualDate({
     .map(brief ? dates.briefDay : dates.gregorian)
     .join(' – ');
   const hijri = days.map(brief ? dates.hijriDay : dates.hijri).join(' – ');
-  const time = timed
-    ? present(
-        [subject.at, subject.end].map((when) =>
-          when ? dates.time(when, subject.timeZone) : null,
-        ),
-        ' – ',
-      )
-    : null;
+  const time = timed ? clockTimes(subject, dates) : null;
   const zoneNote = timed ? dates.zoneNote(subject.at, subject.timeZone) : null;
 
   if (variant === 'caption') {

@@ -1,11 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { getLocales } from 'expo-localization';
 import * as Updates from 'expo-updates';
 import { I18nManager } from 'react-native';
 
 import { DirectionRoot } from '@/components/direction-root';
+import { DualDate } from '@/components/dual-date';
+import { LanguageContext } from '@/hooks/use-language';
+import { createLanguage } from '@/services/language/language';
 
 import { coldStart, launch } from './support/launch';
 
@@ -75,4 +83,18 @@ test('where expo-updates refuses to reload, Expo itself does', async () => {
   await launch('/profile');
   await choose('العربية');
   await waitFor(() => expect(reloadAppAsync).toHaveBeenCalledTimes(1));
+});
+
+test('in Arabic, a stretch of time on a line of its own is marked as right to left', () => {
+  render(
+    <LanguageContext value={createLanguage('ar', false)}>
+      <DualDate
+        variant="stacked"
+        at="2027-01-07T14:00Z"
+        end="2027-01-07T15:00Z"
+        timeZone="Asia/Riyadh"
+      />
+    </LanguageContext>,
+  );
+  expect(screen.getByText('\u200F17:00 – 18:00')).toBeVisible();
 });
