@@ -77,7 +77,6 @@ export function StepPage({
           </Row>
         </Stack>
         <View ref={takeFocus} tabIndex={-1} style={styles.heading}>
-          {' '}
           <Text variant="title" role="heading" aria-level={2}>
             {w(`wizard.${step}.title`)}
           </Text>
