@@ -41,6 +41,26 @@ test('a guest signs in from Profile, gives a name, and leaves nothing behind on 
   expect(me.status).toBe(401);
 });
 
+test('a browser’s other tab follows a sign-in and a sign-out, and undoes neither', async ({
+  open,
+  standIn,
+}) => {
+  const other = await open('/profile', { expectedErrors: SESSION_ENDING });
+  await expect(other.getByText('You are browsing as a guest')).toBeVisible();
+  const page = await other.context().newPage();
+  await page.goto('/sign-in');
+  await signInOnScreen(page, standIn);
+
+  await expect(button(other, 'Sign out')).toBeVisible();
+  await other.getByRole('radio', { name: 'العربية' }).click();
+  await expect.poll(() => deviceStorage(page)).toMatch(/locale\W+ar/);
+  await page.goto('/profile');
+  await button(page, 'تسجيل الخروج').click();
+
+  await expect(other.getByText('أنت تتصفح بصفة زائر')).toBeVisible();
+  expect(await deviceStorage(other)).not.toContain('501234567');
+});
+
 test('language and digits change without a reload, reach the account, and are remembered', async ({
   open,
   standIn,

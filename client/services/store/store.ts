@@ -1,10 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore } from '@reduxjs/toolkit';
-import { AppState } from 'react-native';
-import { persistReducer, persistStore } from 'redux-persist';
+import { AppState, Platform } from 'react-native';
+import {
+  getStoredState,
+  type PersistConfig,
+  persistReducer,
+  persistStore,
+} from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import { api } from '@/services/api/api';
+import { reloadApp } from '@/services/device/layout-direction';
 import { tokenVault } from '@/services/device/token-vault';
 
 import { PERSISTED, rootReducer, type RootState } from './reducer';
@@ -14,20 +20,19 @@ import { selectUser, tokenReceived } from './session';
 /** Raise this, and give redux-persist a migration, whenever the shape of a persisted slice changes. */
 const STORE_VERSION = 1;
 
+const PERSISTENCE: PersistConfig<RootState> = {
+  key: 'venue-booking',
+  version: STORE_VERSION,
+  storage: AsyncStorage,
+  whitelist: PERSISTED,
+  // With a timeout, slow storage would count as empty and then be overwritten.
+  timeout: 0,
+  stateReconciler: autoMergeLevel2,
+};
+
 function createStore() {
   return configureStore({
-    reducer: persistReducer<RootState>(
-      // With a timeout, slow storage would count as empty and then be overwritten.
-      {
-        key: 'venue-booking',
-        version: STORE_VERSION,
-        storage: AsyncStorage,
-        whitelist: PERSISTED,
-        timeout: 0,
-        stateReconciler: autoMergeLevel2,
-      },
-      rootReducer,
-    ),
+    reducer: persistReducer(PERSISTENCE, rootReducer),
     middleware: (defaults) =>
       defaults({ serializableCheck: false, immutableCheck: false })
         .prepend(sessionEffects.middleware)
@@ -39,6 +44,15 @@ export type AppStore = ReturnType<typeof createStore> & {
   /** Resolves once the persisted state is written. */
   flush(): Promise<unknown>;
 };
+
+/** A browser's tabs share their storage. One that kept the last person would write them back over the next. */
+function followOtherTabs(getState: () => RootState): void {
+  addEventListener('storage', async () => {
+    const stored = (await getStoredState(PERSISTENCE)) as RootState | undefined;
+    if (stored && selectUser(stored)?.id !== selectUser(getState())?.id)
+      await reloadApp();
+  });
+}
 
 /** The store, holding what the device remembered. */
 export async function openStore(): Promise<AppStore> {
@@ -58,6 +72,7 @@ export async function openStore(): Promise<AppStore> {
 
   // Writing is spread over timers, which a closing page or a suspended app never runs.
   AppState.addEventListener('change', () => void persistor.flush());
+  if (Platform.OS === 'web') followOtherTabs(store.getState);
 
   return { ...store, flush: persistor.flush };
 }
