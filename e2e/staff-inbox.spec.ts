@@ -8,6 +8,7 @@ import {
   requestCard,
 } from './support/staff';
 import { riyadh } from './support/stand-in';
+import { DESKTOP } from './support/website';
 
 async function oneRequest(standIn) {
   const { venue, staff } = await standIn.registerVenue();
@@ -144,6 +145,17 @@ test('a new request arrives by itself, chimes and is counted in the tab’s titl
   await page.waitForFunction(() => window.chimed);
   await page.getByRole('tab', { name: 'Inbox, 2 new' }).click();
   await expect(requestCard(page, 'Omar Saleh')).toBeVisible();
+});
+
+test('the desktop inbox opens in a browser that does not report clicks', async ({
+  open,
+  standIn,
+}) => {
+  const { staff } = await oneRequest(standIn);
+  const page = await open('/privacy', { as: staff, viewport: DESKTOP });
+  await page.addInitScript(() => delete Navigator.prototype.userActivation);
+  await page.goto('/staff');
+  await expect(requestCard(page, 'Noura Hassan')).toBeVisible();
 });
 
 test('an open dialog gives way when a colleague answers first', async ({

@@ -6,7 +6,8 @@ let audio: AudioContext | undefined;
 
 /** A browser keeps a page silent until someone has clicked or typed in it. */
 export function chimeIsBlocked(): boolean {
-  return !navigator.userActivation.hasBeenActive;
+  // Safari before 16.4 and Firefox before 120 do not say.
+  return navigator.userActivation?.hasBeenActive === false;
 }
 
 export function playChime(): void {
