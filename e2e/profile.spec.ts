@@ -87,7 +87,7 @@ test.describe('a session that ends around a deletion', () => {
     const customer = await standIn.signIn();
     const page = await open('/profile/delete', {
       as: customer,
-      expectedErrors: /status of 401|net::ERR_/,
+      expectedErrors: new RegExp(`${SESSION_ENDING.source}|net::ERR_`),
     });
     await page.getByRole('textbox').fill('delete');
     return { customer, page };

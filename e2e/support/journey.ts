@@ -5,8 +5,8 @@ import { standInAt, startStandIn } from './stand-in';
 
 export { expect };
 
-/** A call that is on its way as the session ends is refused, which the browser logs. */
-export const SESSION_ENDING = /status of 401/;
+/** A call or a hub connection that is on its way as the session ends is refused, which the browser logs. */
+export const SESSION_ENDING = /status of 401|HTTP Authentication failed/;
 
 export const LOCALES = ['en', 'ar'];
 
