@@ -4,6 +4,7 @@ import type { Duplex } from 'node:stream';
 import { fileURLToPath } from 'node:url';
 
 import { createApp } from './http/app';
+import { type MessageClasses, messageClassesFor } from './http/message-classes';
 import { EventBus } from './live/event-bus';
 import { Hub } from './live/hub';
 import { migrate } from './models/migrations';
@@ -15,6 +16,7 @@ import { cardOf } from './services/venue-card';
 const WEB_BUILD = fileURLToPath(new URL('../dist/web', import.meta.url));
 
 export interface Handlers {
+  messageClasses?: MessageClasses;
   handleRequest: RequestListener;
   handleUpgrade(request: IncomingMessage, socket: Duplex, head: Buffer): void;
 }
@@ -49,6 +51,7 @@ export async function createBackend(
 
   return {
     runtime,
+    messageClasses: messageClassesFor(app),
     handleRequest: app,
     handleUpgrade: (...upgrade) => void hub.accept(...upgrade),
     async close() {

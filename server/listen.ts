@@ -21,12 +21,12 @@ export interface Listener {
 }
 
 export async function listen(
-  { handleRequest, handleUpgrade }: Handlers,
+  { messageClasses, handleRequest, handleUpgrade }: Handlers,
   { HOST, PORT }: Pick<Settings, 'HOST' | 'PORT'>,
 ): Promise<Listener> {
   let underWay = 0;
   const server = createServer(
-    { keepAliveTimeout: KEEP_ALIVE },
+    { ...messageClasses, keepAliveTimeout: KEEP_ALIVE },
     (request, response) => {
       underWay++;
       response.on('close', () => underWay--);
