@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { HubEvents } from '@venue-booking/core';
 import type { Logger } from 'pino';
@@ -17,6 +18,7 @@ export type LiveEvent = { to: string[] } & (
 /** NOTIFY takes under 8,000 bytes. */
 const MESSAGE_BYTES = 7000;
 const RECIPIENTS_PER_LINE = 100;
+const GATHERING_MS = 10;
 
 /** One line of JSON for each event, and several for one with many recipients. */
 function* linesOf(event: LiveEvent): Generator<string> {
@@ -58,7 +60,7 @@ export class EventBus extends EventEmitter<{ event: [LiveEvent]; gap: [] }> {
     await this.#channel?.close();
   }
 
-  /** What gathers while one message is on its way goes together in the next. */
+  /** An event leaves at once, unless a message has just left: then it gathers with others for the next. */
   async #relay(channel: Channel): Promise<void> {
     while (this.#outbox.length > 0) {
       let bytes = 0;
@@ -69,6 +71,7 @@ export class EventBus extends EventEmitter<{ event: [LiveEvent]; gap: [] }> {
       await channel
         .send(lines.join('\n'))
         .catch((err) => this.log.warn({ err }, 'events were not relayed'));
+      if (overflow < 0) await sleep(GATHERING_MS);
     }
     this.#relaying = undefined;
   }
