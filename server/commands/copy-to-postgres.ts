@@ -31,7 +31,7 @@ export async function copyToPostgres(settings: Settings): Promise<void> {
   const source = openAlone(path);
   try {
     await withDatabase(openPostgres(settings.DATABASE_URL), (target) =>
-      target.transaction((db) => copyRows(source, db, printProgress())),
+      target.transaction(({ db }) => copyRows(source, db, printProgress())),
     );
   } finally {
     source.close();

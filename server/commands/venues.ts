@@ -27,7 +27,7 @@ export async function setSuspended(
   id: string,
   suspended: boolean,
 ): Promise<void> {
-  const venue = await database.transaction(async (db) => {
+  const venue = await database.transaction(async ({ db }) => {
     if (!(await lockVenue(db, { id })))
       throw new OperatorError(
         `No venue has the id ${id}. "venues list" shows them.`,

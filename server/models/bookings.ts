@@ -2,7 +2,7 @@ import { type Instant, UPCOMING_GRACE } from '@venue-booking/core';
 import { type ExpressionBuilder, sql } from 'kysely';
 
 import { type Direction, isPast, type PageRequest } from './keyset';
-import { rowStatement, statement } from './statement';
+import { rowStatement, statement, writeStatement } from './statement';
 import type { Db, Flag, Row, Tables } from './tables';
 
 export type BookingRow = Row<'bookings'>;
@@ -30,7 +30,7 @@ const changingColumns = (booking: BookingRow) => ({
   updatedAt: booking.updatedAt,
 });
 
-export const insertBooking = statement((db, booking: BookingRow) =>
+export const insertBooking = writeStatement((db, booking: BookingRow) =>
   db.insertInto('bookings').values({
     id: booking.id,
     customerId: booking.customerId,
@@ -51,7 +51,7 @@ export const insertBooking = statement((db, booking: BookingRow) =>
   }),
 );
 
-export const saveBookingState = statement((db, booking: BookingRow) =>
+export const saveBookingState = writeStatement((db, booking: BookingRow) =>
   db
     .updateTable('bookings')
     .set(changingColumns(booking))

@@ -1,3 +1,5 @@
+import type { CompiledQuery } from 'kysely';
+
 import type { Db } from './tables';
 
 export type DialectName = 'sqlite' | 'postgres';
@@ -14,14 +16,24 @@ export interface ChannelListener {
   onGap(): void;
 }
 
+export interface Transaction {
+  /** Statements that are started together run in that order, and share one round trip. */
+  db: Db;
+  /**
+   * Starts a write, which shares the round trip of the next statement or of the commit. Whatever is
+   * started later sees it, and if it fails the transaction does.
+   */
+  enqueue(write: CompiledQuery): void;
+}
+
+/** It may be run again, so it must touch nothing but its transaction. */
+export type Work<Result> = (transaction: Transaction) => Promise<Result>;
+
 export interface Database {
   dialect: DialectName;
   db: Db;
-  /**
-   * Resolves once the work is durable. The work may run again, so it must touch nothing but `db`.
-   * Statements that it starts together run in that order, and share one round trip.
-   */
-  transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Resolves once the work is durable. */
+  transaction<Result>(work: Work<Result>): Promise<Result>;
   /** Only where several processes can serve one database. */
   openChannel?(listener: ChannelListener): Promise<Channel>;
   /** Only where the log of recent writes is ours to keep. False while a reader, such as a backup, still needs it. */

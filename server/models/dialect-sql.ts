@@ -11,7 +11,7 @@ import * as sqlite from 'kysely/helpers/sqlite';
 
 import type { Db } from './tables';
 
-// The only two pieces of a query that the databases spell differently.
+// The only pieces of a query that the databases spell differently.
 
 function isSqlite(db: Db): boolean {
   return db.getExecutor().adapter instanceof SqliteAdapter;
@@ -35,4 +35,12 @@ export function rowsAsJson<From, Table extends keyof From, Result>(
 ): RawBuilder<string> {
   const { jsonArrayFrom } = isSqlite(db) ? sqlite : postgres;
   return sql`cast(${jsonArrayFrom(query)} as text)`;
+}
+
+/** Holds the rows that it reads until commit. On SQLite, a transaction holds the whole database. */
+export function locking<From, Table extends keyof From, Result>(
+  db: Db,
+  query: SelectQueryBuilder<From, Table, Result>,
+): SelectQueryBuilder<From, Table, Result> {
+  return isSqlite(db) ? query : query.forNoKeyUpdate();
 }

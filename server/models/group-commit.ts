@@ -2,19 +2,22 @@ import { setImmediate as endOfTurn } from 'node:timers/promises';
 
 import { CompiledQuery } from 'kysely';
 
-import type { Database } from './database';
+import type { Database, Transaction, Work } from './database';
 import type { Db } from './tables';
 
 const SAVEPOINT = CompiledQuery.raw('savepoint work');
 const RELEASE = CompiledQuery.raw('release work');
 const UNDO = CompiledQuery.raw('rollback to work');
 
-type Work = (db: Db) => Promise<unknown>;
 type Outcome = PromiseSettledResult<unknown>;
 
-async function attempt(db: Db, work: Work): Promise<Outcome> {
+async function attempt(
+  transaction: Transaction,
+  work: Work<unknown>,
+): Promise<Outcome> {
+  const { db } = transaction;
   await db.executeQuery(SAVEPOINT);
-  const [outcome] = await Promise.allSettled([work(db)]);
+  const [outcome] = await Promise.allSettled([work(transaction)]);
   if (outcome.status === 'rejected')
     await db.executeQuery(UNDO).catch(() => {
       // The failure, such as a full disk, has ended the whole transaction.
@@ -28,22 +31,27 @@ async function attempt(db: Db, work: Work): Promise<Outcome> {
  * Transactions that arrive in one turn of the event loop share one commit, and so one wait for the
  * disk. They run one after another, each undone alone if it fails, and none is answered before the commit.
  */
-export function groupCommit(db: Db): Database['transaction'] {
-  let gathering: { works: Work[]; outcomes: Promise<Outcome[]> } | undefined;
+export function groupCommit(
+  db: Db,
+  enqueue: Transaction['enqueue'],
+): Database['transaction'] {
+  let gathering:
+    { works: Work<unknown>[]; outcomes: Promise<Outcome[]> } | undefined;
 
-  async function commit(works: Work[]): Promise<Outcome[]> {
+  async function commit(works: Work<unknown>[]): Promise<Outcome[]> {
     await endOfTurn();
     gathering = undefined;
     return db.transaction().execute(async (transaction) => {
       const outcomes = [];
-      for (const work of works) outcomes.push(await attempt(transaction, work));
+      for (const work of works)
+        outcomes.push(await attempt({ db: transaction, enqueue }, work));
       return outcomes;
     });
   }
 
-  return async <Result>(work: (db: Db) => Promise<Result>) => {
+  return async <Result>(work: Work<Result>) => {
     if (!gathering) {
-      const works: Work[] = [];
+      const works: Work<unknown>[] = [];
       gathering = { works, outcomes: commit(works) };
     }
     const place = gathering.works.push(work) - 1;

@@ -1,6 +1,6 @@
 import type { Instant } from '@venue-booking/core';
 
-import { rowStatement, statement } from './statement';
+import { rowStatement, writeStatement } from './statement';
 import type { Row } from './tables';
 
 export const findKey = rowStatement(
@@ -14,7 +14,7 @@ export const findKey = rowStatement(
 );
 
 /** Replaces a lapsed key that has not been pruned yet. */
-export const saveKey = statement(
+export const saveKey = writeStatement(
   (
     db,
     { userId, key, fingerprint, answer, createdAt }: Row<'idempotencyKeys'>,

@@ -2,12 +2,12 @@ import type { Instant } from '@venue-booking/core';
 
 import { isPast, type PageRequest } from './keyset';
 import { isAmong } from './dialect-sql';
-import { rowStatement, statement } from './statement';
+import { rowStatement, statement, writeStatement } from './statement';
 import type { Db, Row } from './tables';
 
 export type NotificationRow = Row<'notifications'>;
 
-export const insertNotification = statement(
+export const insertNotification = writeStatement(
   (db, row: Omit<NotificationRow, 'readAt'>) =>
     db.insertInto('notifications').values({
       id: row.id,
@@ -75,14 +75,14 @@ export async function markRead(
 }
 
 /** `userIds` is a list in JSON. */
-export const retireBookingNews = statement(
+export const retireBookingNews = writeStatement(
   (db, params: { bookingId: string; userIds: string; now: Instant }) =>
     markingRead(db, params.now)
       .where(isAmong(db, 'userId', params.userIds))
       .where('bookingId', '=', params.bookingId),
 );
 
-export const retireQueueNews = statement(
+export const retireQueueNews = writeStatement(
   (db, params: { venueId: string; userId: string; now: Instant }) =>
     markingRead(db, params.now)
       .where('userId', '=', params.userId)

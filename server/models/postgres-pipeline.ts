@@ -1,24 +1,45 @@
-import type pg from 'pg';
+import pg from 'pg';
+
+import { PREPARED_STATEMENTS } from './database';
 
 /** Enough to save most of the system calls, and few enough that PostgreSQL works on one batch while we gather the next. */
 const BATCH = 4;
 
+export type Runner = (
+  text: string,
+  values?: readonly unknown[],
+) => Promise<pg.QueryResultBase>;
+
 interface Read {
-  query: pg.QueryConfig;
-  resolve(result: pg.QueryResult): void;
+  query: Parameters<Runner>;
+  resolve(result: pg.QueryResultBase): void;
   reject(error: unknown): void;
 }
 
-export type Runner = (query: pg.QueryConfig) => Promise<pg.QueryResult>;
+const statementNames = new Map<string, string>();
+
+/** PostgreSQL parses and plans a named statement once for each connection. */
+function statementName(text: string): string | undefined {
+  if (!statementNames.has(text) && statementNames.size < PREPARED_STATEMENTS)
+    statementNames.set(text, `s${statementNames.size}`);
+  return statementNames.get(text);
+}
 
 /** Waking PostgreSQL costs more than a small query does, so queries that start together leave in one write. */
 export function pipelined(client: pg.PoolClient): Runner {
   const { stream } = client.connection;
-  return (query) => {
-    stream.cork();
-    process.nextTick(() => stream.uncork());
-    return client.query(query);
-  };
+  return (text, values = []) =>
+    new Promise((resolve, reject) => {
+      if (!stream.writableCorked) {
+        stream.cork();
+        process.nextTick(() => stream.uncork());
+      }
+      // Named afterwards, as pg takes longer to copy a query's options than to encode the query.
+      const query = new pg.Query(text, values as unknown[], (error, result) =>
+        error ? reject(error) : resolve(result),
+      );
+      client.query(Object.assign(query, { name: statementName(text) }));
+    });
 }
 
 /** Lets different requests' reads share a round trip. Each still succeeds or fails alone. */
@@ -30,7 +51,7 @@ export function batchReads(pool: pg.Pool): Runner {
     const run = pipelined(client);
     await Promise.all(
       reads.map(({ query, resolve, reject }) =>
-        run(query).then(resolve, reject),
+        run(...query).then(resolve, reject),
       ),
     );
     client.release();
@@ -44,7 +65,7 @@ export function batchReads(pool: pg.Pool): Runner {
       );
   }
 
-  return (query) =>
+  return (...query) =>
     new Promise((resolve, reject) => {
       waiting.push({ query, resolve, reject });
       if (waiting.length === BATCH) flush();

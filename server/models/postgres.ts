@@ -1,15 +1,19 @@
 import { SECOND } from '@venue-booking/core';
-import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  PostgresDialect,
+  type PostgresPoolClient,
+} from 'kysely';
 import pg from 'pg';
 
-import {
-  type Database,
-  DatabaseUnavailable,
-  PREPARED_STATEMENTS,
-} from './database';
+import { type Database, DatabaseUnavailable, type Work } from './database';
 import { openPostgresChannel } from './postgres-channel';
 import { batchReads, pipelined, type Runner } from './postgres-pipeline';
 import type { Db, Tables } from './tables';
+
+const BEGIN = CompiledQuery.raw('begin');
+const COMMIT = CompiledQuery.raw('commit');
 
 const DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 3;
@@ -23,21 +27,12 @@ function classify(error: Error): never {
   throw isOurFault ? error : new DatabaseUnavailable(error);
 }
 
-const statementNames = new Map<string, string>();
-
-/** PostgreSQL parses and plans a named statement once for each connection. */
-function statementName(text: string): string | undefined {
-  if (!statementNames.has(text) && statementNames.size < PREPARED_STATEMENTS)
-    statementNames.set(text, `s${statementNames.size}`);
-  return statementNames.get(text);
-}
-
 function connectionOf(
   run: Runner,
   release = (): void => {},
 ): PostgresPoolClient {
   const query = (text: string, values: unknown[]) =>
-    run({ name: statementName(text), text, values }).catch(classify);
+    run(text, values).catch(classify);
   return { query: query as unknown as PostgresPoolClient['query'], release };
 }
 
@@ -56,10 +51,10 @@ function kyselyOn(
 function connectOnDemand(pool: pg.Pool, read: Runner): PostgresPoolClient {
   let own: Promise<pg.PoolClient> | undefined;
   return connectionOf(
-    async (query) =>
-      !own && query.text.startsWith('select')
-        ? read(query)
-        : (await (own ??= pool.connect())).query(query),
+    async (text, values) =>
+      !own && text.startsWith('select')
+        ? read(text, values)
+        : pipelined(await (own ??= pool.connect()))(text, values),
     () =>
       void own?.then(
         (client) => client.release(),
@@ -70,28 +65,32 @@ function connectOnDemand(pool: pg.Pool, read: Runner): PostgresPoolClient {
 
 const dbByClient = new WeakMap<pg.PoolClient, Db>();
 
-/** Unlike in Kysely's own transactions, statements that are started together share a round trip. They run in that order. */
+/** Kysely's own transactions would give every statement a round trip to itself. */
 async function inTransaction<Result>(
   pool: pg.Pool,
-  work: (db: Db) => Promise<Result>,
+  work: Work<Result>,
 ): Promise<Result> {
   const client = await pool.connect().catch(classify);
   const run = pipelined(client);
   const db = dbByClient.get(client) ?? kyselyOn(() => connectionOf(run));
   dbByClient.set(client, db);
 
+  // Once a statement has failed so does every later one, and a commit only rolls back.
+  let firstFailure: unknown;
+  const enqueue = ({ sql, parameters }: CompiledQuery): Promise<unknown> =>
+    run(sql, parameters)
+      .catch(classify)
+      .catch((error) => (firstFailure ??= error));
+
   try {
-    const [begun, worked] = await Promise.allSettled([
-      run({ text: 'begin' }).catch(classify),
-      work(db),
-    ]);
-    if (begun.status === 'rejected') throw begun.reason;
-    if (worked.status === 'rejected') throw worked.reason;
-    await run({ text: 'commit' }).catch(classify);
-    return worked.value;
+    void enqueue(BEGIN);
+    const result = await work({ db, enqueue });
+    await enqueue(COMMIT);
+    if (firstFailure) throw firstFailure;
+    return result;
   } catch (error) {
-    await run({ text: 'rollback' }).catch(classify);
-    throw error;
+    await run('rollback').catch(classify);
+    throw firstFailure ?? error;
   } finally {
     client.release();
   }
@@ -129,7 +128,7 @@ export function openPostgres(connectionString: string): Database {
 
   // Writes lock in one order, but one that spans several venues can still meet another.
   async function transaction<Result>(
-    work: (db: Db) => Promise<Result>,
+    work: Work<Result>,
     retries = DEADLOCK_RETRIES,
   ): Promise<Result> {
     try {

@@ -20,8 +20,11 @@ import { groupCommit } from './group-commit';
 import type { Tables } from './tables';
 
 class WriteLockingDriver extends SqliteDriver {
-  constructor(private readonly file: Sqlite.Database) {
-    super({ database: withStatementCache(file) });
+  constructor(
+    private readonly file: Sqlite.Database,
+    database: SqliteDatabase,
+  ) {
+    super({ database });
   }
 
   // A deferred transaction fails at its first write if another process has written since it read.
@@ -124,15 +127,19 @@ export function openSqlite(path: string): Database {
   // Savepoints would otherwise keep their journals in temporary files.
   file.pragma('temp_store = MEMORY');
 
+  const statements = withStatementCache(file);
   const db = new Kysely<Tables>({
     dialect: {
-      createDriver: () => new WriteLockingDriver(file),
+      createDriver: () => new WriteLockingDriver(file, statements),
       createAdapter: () => new AtomicMigrationAdapter(),
       createQueryCompiler: () => new SqliteQueryCompiler(),
       createIntrospector: (kysely) => new SqliteIntrospector(kysely),
     },
   });
-  const transaction = groupCommit(db);
+  // With no round trip to share, a write runs at once.
+  const transaction = groupCommit(db, ({ sql, parameters }) =>
+    statements.prepare(sql).run(parameters),
+  );
   return {
     dialect: 'sqlite',
     db,

@@ -1,20 +1,20 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 
+import type { Transaction } from './database';
 import type { Db } from './tables';
+
+/** May only hand its parameters on to Kysely, as they have no values yet. */
+type Build<Params, Result> = (db: Db, params: Params) => Compilable<Result>;
 
 /** Stands in for a statement's parameters while it compiles: each property is a symbol of its own name. */
 const PLACEHOLDERS = new Proxy({}, { get: (_, name) => Symbol(String(name)) });
 
-/**
- * A hot query, built and compiled once instead of on every call. `build` may only hand its
- * parameters on to Kysely, as they have no values yet.
- */
-export function statement<Params extends object, Result>(
-  build: (db: Db, params: Params) => Compilable<Result>,
-): (db: Db, params: Params) => Promise<Result[]> {
+function compiledOnce<Params, Result>(
+  build: Build<Params, Result>,
+): (db: Db, params: Params) => CompiledQuery<Result> {
   const byDatabase = new WeakMap<object, CompiledQuery<Result>>();
 
-  return async (db, params) => {
+  return (db, params) => {
     const { adapter } = db.getExecutor();
     let query = byDatabase.get(adapter);
     if (!query) {
@@ -26,15 +26,30 @@ export function statement<Params extends object, Result>(
         ? params[value.description as keyof Params]
         : value,
     );
-    const { rows } = await db.executeQuery<Result>({ ...query, parameters });
-    return rows;
+    return { ...query, parameters };
   };
+}
+
+/** A hot query, built and compiled once instead of on every call. */
+export function statement<Params extends object, Result>(
+  build: Build<Params, Result>,
+): (db: Db, params: Params) => Promise<Result[]> {
+  const bind = compiledOnce(build);
+  return async (db, params) => (await db.executeQuery(bind(db, params))).rows;
 }
 
 /** A `statement` that finds at most one row. */
 export function rowStatement<Params extends object, Result>(
-  build: (db: Db, params: Params) => Compilable<Result>,
+  build: Build<Params, Result>,
 ): (db: Db, params: Params) => Promise<Result | undefined> {
   const run = statement(build);
   return async (db, params) => (await run(db, params))[0];
+}
+
+/** A `statement` that only writes, and so is not waited for: see `Transaction.enqueue`. */
+export function writeStatement<Params extends object>(
+  build: Build<Params, unknown>,
+): (transaction: Transaction, params: Params) => void {
+  const bind = compiledOnce(build);
+  return ({ db, enqueue }, params) => enqueue(bind(db, params));
 }

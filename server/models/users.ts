@@ -1,6 +1,7 @@
 import type { Instant, Locale } from '@venue-booking/core';
 import type { Updateable } from 'kysely';
 
+import { locking } from './dialect-sql';
 import { rowStatement, statement } from './statement';
 import { type Db, newId, type Row, type Tables } from './tables';
 
@@ -9,12 +10,10 @@ export type UserRow = Row<'users'> & { phone: string };
 
 /** Holds the user until commit, and reads them afresh. A write takes this before any venue. */
 export const lockUser = rowStatement((db, { id }: { id: string }) =>
-  db
-    .updateTable('users')
-    .set((eb) => ({ locale: eb.ref('locale') }))
+  locking(db, db.selectFrom('users'))
+    .selectAll()
     .where('id', '=', id)
     .where('deletedAt', 'is', null)
-    .returningAll()
     .$castTo<UserRow>(),
 );
 
@@ -66,6 +65,15 @@ export const staffOf = statement((db, { venueId }: { venueId: string }) =>
     .orderBy('id')
     .$narrowType<{ phone: string }>(),
 );
+
+const selectStaffIds = statement((db, { venueId }: { venueId: string }) =>
+  db.selectFrom('users').select('id').where('venueId', '=', venueId),
+);
+
+/** Whom to tell of a change at the venue. */
+export async function staffIdsOf(db: Db, venueId: string): Promise<string[]> {
+  return (await selectStaffIds(db, { venueId })).map(({ id }) => id);
+}
 
 /** Finds nothing unless the user is on that venue's staff and is not its owner. */
 export function removeFromStaff(

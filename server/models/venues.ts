@@ -2,6 +2,7 @@ import { remembered, type Schedule, searchText } from '@venue-booking/core';
 import type { Insertable, Updateable } from 'kysely';
 
 import { advanceCounter } from './counters';
+import { locking } from './dialect-sql';
 import { photoIdsOf } from './photos';
 import { servicesOf } from './services';
 import { rowStatement } from './statement';
@@ -36,11 +37,23 @@ export const findVenue = rowStatement((db, { id }: { id: string }) =>
 
 /** Holds the venue until commit, and reads it afresh. Every change to its bookings, blocks or queue starts here. */
 export const lockVenue = rowStatement((db, { id }: { id: string }) =>
-  db
-    .updateTable('venues')
-    .set((eb) => ({ paused: eb.ref('paused') }))
-    .where('id', '=', id)
-    .returningAll(),
+  locking(db, db.selectFrom('venues')).selectAll().where('id', '=', id),
+);
+
+/** `lockVenue` for the venue of a customer's own booking. */
+export const lockBookedVenue = rowStatement(
+  (db, params: { bookingId: string; customerId: string }) =>
+    locking(db, db.selectFrom('venues'))
+      .selectAll()
+      .where(
+        'id',
+        '=',
+        db
+          .selectFrom('bookings')
+          .select('venueId')
+          .where('id', '=', params.bookingId)
+          .where('customerId', '=', params.customerId),
+      ),
 );
 
 export async function insertVenue(

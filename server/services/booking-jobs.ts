@@ -40,10 +40,10 @@ export function recordExpiries(runtime: Runtime): Promise<boolean> {
 export function sendReminders(runtime: Runtime): Promise<boolean> {
   return forEachDue(runtime, 'remindAt', async (context, _venue, booking) => {
     const { id: bookingId, customerId, venueId, start, status } = booking;
-    await saveBookingState(context.db, { ...booking, remindAt: null });
+    saveBookingState(context, { ...booking, remindAt: null });
     // After an outage, the time may already have passed.
     if (context.now >= start) return;
-    await notify(context, [customerId], {
+    notify(context, [customerId], {
       kind: 'reminder',
       audience: 'customer',
       venueId,

@@ -18,10 +18,11 @@ import {
 import { findMember } from '../models/family-members';
 import { findService } from '../models/services';
 import { newId } from '../models/tables';
+import { staffIdsOf } from '../models/users';
 import { lockVenue, scheduleOf } from '../models/venues';
 import { requireRoom } from './availability';
 import { advance } from './booking-state';
-import { saveAndAnnounce } from './booking-transitions';
+import { announce } from './booking-transitions';
 import { bookingView } from './booking-views';
 import type { AsUser, Writing } from './context';
 import { found, invalidInput, Refusal } from './refusal';
@@ -51,10 +52,11 @@ export async function requestBooking(
 ): Promise<Booking> {
   const { db, now, user } = context;
   const { venueId, serviceId, familyMemberId, start } = request;
-  const [locked, service, pending] = await Promise.all([
+  const [locked, service, pending, staff] = await Promise.all([
     lockVenue(db, { id: venueId }),
     findService(db, { id: serviceId, venueId }),
     pendingRequestsOf(db, { customerId: user.id, now }),
+    staffIdsOf(db, venueId),
   ]);
   const venue = active(locked);
   if (!service || service.retired) throw new Refusal('not_found');
@@ -95,9 +97,7 @@ export async function requestBooking(
     { action: 'request', actor: 'customer', status: 'pending' },
     now,
   );
-  await saveAndAnnounce(context, insertBooking, booking, [
-    'staff',
-    'requested',
-  ]);
+  insertBooking(context, booking);
+  announce(context, booking, staff, ['staff', 'requested']);
   return bookingView(booking, venueRef(venue), now);
 }

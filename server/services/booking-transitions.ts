@@ -7,8 +7,7 @@ import {
 
 import { type BookingRow, saveBookingState } from '../models/bookings';
 import { retireBookingNews } from '../models/notifications';
-import type { Db } from '../models/tables';
-import { staffOf } from '../models/users';
+import { staffIdsOf } from '../models/users';
 import type { VenueRow } from '../models/venues';
 import { advance, asOf, type BookingChange } from './booking-state';
 import type { Context, Writing } from './context';
@@ -28,38 +27,33 @@ export function permit(
   return decision.transition;
 }
 
-/** Writes a change with its notifications, and hints at it to the customer and the venue's staff. */
-export async function saveAndAnnounce(
+/** Writes the notifications of a change, and hints at it to the customer and the venue's staff. */
+export function announce(
   context: Writing,
-  save: (db: Db, booking: BookingRow) => Promise<unknown>,
   booking: BookingRow,
+  staff: string[],
   notice: Transition['notify'],
-): Promise<void> {
-  const { db, now } = context;
+): void {
+  const { now } = context;
   const { id: bookingId, customerId, venueId, status } = booking;
-  const [team] = await Promise.all([
-    staffOf(db, { venueId }),
-    save(db, booking),
-  ]);
-  const staff = team.map(({ id }) => id);
   const concerned = [...new Set([customerId, ...staff])];
-  await Promise.all([
-    // What was said of its earlier states is no longer worth an alert, a badge or a text.
-    status !== 'pending' &&
-      retireBookingNews(db, {
-        bookingId,
-        userIds: JSON.stringify(concerned),
-        now,
-      }),
-    notice &&
-      notify(context, notice[0] === 'staff' ? staff : [customerId], {
-        audience: notice[0],
-        kind: notice[1],
-        venueId,
-        bookingId,
-        start: booking.proposedStart ?? booking.start,
-      }),
-  ]);
+  // What was said of its earlier states is no longer worth an alert, a badge or a text.
+  if (status !== 'pending')
+    retireBookingNews(context, {
+      bookingId,
+      userIds: JSON.stringify(concerned),
+      now,
+    });
+  if (notice) {
+    const [audience, kind] = notice;
+    notify(context, audience === 'staff' ? staff : [customerId], {
+      audience,
+      kind,
+      venueId,
+      bookingId,
+      start: booking.proposedStart ?? booking.start,
+    });
+  }
   context.emit({
     name: 'bookingChanged',
     to: concerned,
@@ -68,17 +62,19 @@ export async function saveAndAnnounce(
 }
 
 /** Every change of a booking's state ends here. The booking must have been read after its venue was locked. */
-export async function applyTransition<Booking extends BookingRow>(
+export function applyTransition<Booking extends BookingRow>(
   context: Writing,
   booking: Booking,
+  staff: string[],
   { action, actor, to, notify: notice }: Transition,
   change?: BookingChange,
-): Promise<Booking> {
+): Booking {
   const next =
     action === 'expire'
       ? asOf(booking, context.now)
       : advance(booking, { action, actor, status: to }, context.now, change);
-  await saveAndAnnounce(context, saveBookingState, next, notice);
+  saveBookingState(context, next);
+  announce(context, next, staff, notice);
   return next;
 }
 
@@ -95,6 +91,7 @@ export async function applyIfAllowed(
     'system',
     context.now,
   );
-  if (decision.allowed)
-    await applyTransition(context, booking, decision.transition);
+  if (!decision.allowed) return;
+  const staff = await staffIdsOf(context.db, booking.venueId);
+  applyTransition(context, booking, staff, decision.transition);
 }

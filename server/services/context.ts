@@ -2,7 +2,7 @@ import type { Instant } from '@venue-booking/core';
 import type { Logger } from 'pino';
 
 import type { EventBus, LiveEvent } from '../live/event-bus';
-import type { Database } from '../models/database';
+import type { Database, Transaction } from '../models/database';
 import type { Db } from '../models/tables';
 import type { UserRow } from '../models/users';
 import type { VenueIndex } from '../models/venue-index';
@@ -29,7 +29,7 @@ export interface Context {
 }
 
 /** Inside a transaction: `db` is that transaction, and the only way to the database. */
-export interface Writing extends Context {
+export interface Writing extends Context, Transaction {
   /** Sends the event once the transaction has committed. */
   emit(event: LiveEvent): void;
 }
@@ -54,12 +54,17 @@ export async function transact<Result>(
   runtime: Runtime,
   work: (context: Writing) => Promise<Result>,
 ): Promise<Result> {
-  const { result, events } = await runtime.database.transaction(async (db) => {
-    const events: LiveEvent[] = [];
-    const emit = (event: LiveEvent): void => void events.push(event);
-    const now = runtime.clock();
-    return { result: await work({ runtime, db, now, emit }), events };
-  });
+  const { result, events } = await runtime.database.transaction(
+    async ({ db, enqueue }) => {
+      const events: LiveEvent[] = [];
+      const emit = (event: LiveEvent): void => void events.push(event);
+      const now = runtime.clock();
+      return {
+        result: await work({ runtime, db, enqueue, now, emit }),
+        events,
+      };
+    },
+  );
   runtime.events.publish(events);
   return result;
 }

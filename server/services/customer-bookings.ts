@@ -13,7 +13,8 @@ import {
   findBooking,
   findCustomerBooking,
 } from '../models/bookings';
-import { lockVenue } from '../models/venues';
+import { staffIdsOf } from '../models/users';
+import { lockBookedVenue } from '../models/venues';
 import { requireRoom } from './availability';
 import { applyTransition, permit } from './booking-transitions';
 import { bookingView, durationOf } from './booking-views';
@@ -32,11 +33,11 @@ export async function listBookings(
 ): Promise<BookingPage> {
   const { read, direction } = CUSTOMER_LISTS[query.tab ?? 'all'];
   const customer = { customerId: user.id, now };
-  const rows = await read(db, {
-    ...customer,
-    ...pageRequest(query, direction),
-  });
-  const { total, upcoming } = found(await countCustomerBookings(db, customer));
+  const [rows, counts] = await Promise.all([
+    read(db, { ...customer, ...pageRequest(query, direction) }),
+    countCustomerBookings(db, customer),
+  ]);
+  const { total, upcoming } = found(counts);
   const { items, nextCursor } = pageOf(rows, query, (row) => row.start);
   return {
     items: items.map((row) => view(row, now)),
@@ -55,13 +56,16 @@ export async function getBooking(
   );
 }
 
-async function lockOwnBooking({ db, user }: Writing & AsUser, id: string) {
-  const { venueId } = found(
-    await findCustomerBooking(db, { id, customerId: user.id }),
-  );
-  const venue = found(await lockVenue(db, { id: venueId }));
-  // Staff may have answered while we waited for the venue.
-  return { venue, booking: found(await findBooking(db, { id })) };
+/** The booking is read second, as staff may answer it while we wait for the venue. */
+export async function lockOwnBooking(
+  { db, user }: Writing & AsUser,
+  id: string,
+) {
+  const [venue, booking] = await Promise.all([
+    lockBookedVenue(db, { bookingId: id, customerId: user.id }),
+    findBooking(db, { id }),
+  ]);
+  return { venue: found(venue), booking: found(booking) };
 }
 
 export async function withdraw(
@@ -71,7 +75,8 @@ export async function withdraw(
 ): Promise<Booking> {
   const { venue, booking } = await lockOwnBooking(context, id);
   const transition = permit(context, venue, booking, action, 'customer');
-  const changed = await applyTransition(context, booking, transition);
+  const staff = await staffIdsOf(context.db, venue.id);
+  const changed = applyTransition(context, booking, staff, transition);
   return bookingView(changed, venueRef(venue), context.now);
 }
 
@@ -94,6 +99,7 @@ export async function acceptProposal(
 
   const span = spanFrom(offered, durationOf(booking));
   await requireRoom(context, venue, booking.serviceId, span);
-  const changed = await applyTransition(context, booking, transition, span);
+  const staff = await staffIdsOf(context.db, venue.id);
+  const changed = applyTransition(context, booking, staff, transition, span);
   return bookingView(changed, venueRef(venue), context.now);
 }

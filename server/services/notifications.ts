@@ -20,14 +20,15 @@ const NUDGE_DELAY = 2 * MINUTE;
 type Notice = Pick<NotificationRow, 'kind' | 'audience' | 'venueId'> &
   Partial<Pick<NotificationRow, 'bookingId' | 'start' | 'queueNumber'>>;
 
-export async function notify(
-  { runtime, db, now }: Writing,
+export function notify(
+  context: Writing,
   userIds: readonly string[],
   notice: Notice,
-): Promise<void> {
+): void {
+  const { runtime, now } = context;
   const nudges = runtime.settings.SMS_NUDGES && hasNudgeText(notice.kind);
-  const insertFor = (userId: string) =>
-    insertNotification(db, {
+  for (const userId of userIds)
+    insertNotification(context, {
       id: newId(),
       userId,
       bookingId: null,
@@ -37,7 +38,6 @@ export async function notify(
       nudgeAt: nudges ? now + NUDGE_DELAY : null,
       ...notice,
     });
-  await Promise.all(userIds.map(insertFor));
 }
 
 export async function listNotifications(

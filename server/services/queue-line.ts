@@ -14,7 +14,7 @@ import {
   type Ticket,
   venuesWithLeftovers,
 } from '../models/queue-tickets';
-import { staffOf } from '../models/users';
+import { staffIdsOf } from '../models/users';
 import { lockVenue, scheduleOf, type VenueRow } from '../models/venues';
 import { type Context, type Runtime, transact, type Writing } from './context';
 import { notify } from './notifications';
@@ -37,7 +37,7 @@ async function tellHolders(
   const notice = { audience: 'customer', venueId } as const;
   for (const { customerId, number } of newlyCalled(before, after)) {
     if (!customerId) continue;
-    await notify(context, [customerId], {
+    notify(context, [customerId], {
       ...notice,
       kind: 'queue_called',
       queueNumber: number,
@@ -50,7 +50,7 @@ async function tellHolders(
   }
   for (const { id, customerId, number } of newlyNear(before, after)) {
     if (!customerId) continue;
-    await notify(context, [customerId], {
+    notify(context, [customerId], {
       ...notice,
       kind: 'queue_near',
       queueNumber: number,
@@ -65,7 +65,7 @@ async function tellHolders(
   const holders = [...before, ...after].flatMap(
     ({ customerId }) => customerId ?? [],
   );
-  const staff = (await staffOf(context.db, { venueId })).map(({ id }) => id);
+  const staff = await staffIdsOf(context.db, venueId);
   context.emit({
     name: 'queueChanged',
     to: [...new Set([...holders, ...staff])],
@@ -95,7 +95,7 @@ export async function changeLine(
   for (const ticket of called) await markCalled(db, ticket);
   // What these holders were last told no longer holds.
   for (const { customerId: userId } of [...gone, ...called])
-    if (userId) await retireQueueNews(db, { venueId, userId, now });
+    if (userId) retireQueueNews(context, { venueId, userId, now });
 
   await tellHolders(context, venueId, before, after);
   return after;

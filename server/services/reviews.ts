@@ -2,26 +2,24 @@ import type { Review } from '@venue-booking/core';
 import type { newReview } from '@venue-booking/core/schemas';
 import type { InferOutput } from 'valibot';
 
-import { findCustomerBooking } from '../models/bookings';
 import { insertReview } from '../models/reviews';
 import { newId } from '../models/tables';
-import { lockVenue, updateVenue } from '../models/venues';
+import { updateVenue } from '../models/venues';
 import type { AsUser, Writing } from './context';
-import { found, Refusal } from './refusal';
+import { lockOwnBooking } from './customer-bookings';
+import { Refusal } from './refusal';
 import { reviewView } from './venue-views';
 
 export async function writeReview(
-  { db, now, user }: Writing & AsUser,
+  context: Writing & AsUser,
   input: InferOutput<typeof newReview>,
 ): Promise<Review> {
-  const customerId = user.id;
-  const { venueId, status } = found(
-    await findCustomerBooking(db, { id: input.bookingId, customerId }),
-  );
+  const { db, now, user } = context;
+  const { venue, booking } = await lockOwnBooking(context, input.bookingId);
+  const { venueId, customerId, status } = booking;
   if (venueId === user.venueId) throw new Refusal('forbidden');
   if (status !== 'completed') throw new Refusal('wrong_state');
 
-  const venue = found(await lockVenue(db, { id: venueId }));
   const review = await insertReview(db, {
     ...input,
     id: newId(),

@@ -7,6 +7,7 @@ import {
   type StaffBooking,
 } from '@venue-booking/core';
 
+import { staffIdsOf } from '../models/users';
 import {
   findVenueBooking,
   type VenueBookingRow,
@@ -36,14 +37,15 @@ export async function answer(
   details?: Details,
 ): Promise<StaffBooking> {
   const { db, user } = context;
-  const [venue, stored] = await Promise.all([
+  const [venue, stored, staff] = await Promise.all([
     lockWorkplace(context),
     findVenueBooking(db, { id, venueId: user.venueId }),
+    staffIdsOf(db, user.venueId),
   ]);
   const booking = found(stored);
   const transition = permit(context, venue, booking, action, 'staff');
   const change = await details?.(venue, booking);
-  const changed = await applyTransition(context, booking, transition, change);
+  const changed = applyTransition(context, booking, staff, transition, change);
   return staffBookingView(context, venue, changed);
 }
 

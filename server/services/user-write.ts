@@ -41,7 +41,7 @@ export function writeAsUser(
     if (earlier) return earlier.answer;
 
     const answer = await perform();
-    await saveKey(db, { userId, key, fingerprint, answer, createdAt: now });
+    saveKey(writing, { userId, key, fingerprint, answer, createdAt: now });
     return answer;
   });
 }

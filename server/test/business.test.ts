@@ -95,7 +95,7 @@ describeApi("an owner's venue", (start) => {
       paused: false,
       active: true,
     });
-    await api.runtime.database.transaction((db) =>
+    await api.runtime.database.transaction(({ db }) =>
       updateVenue(db, id, { suspended: 1 }),
     );
     expect(await setActive(true)).toMatchObject({

@@ -8,7 +8,7 @@ describeApi('transactions', (start) => {
     const { runtime, db } = await start();
     const outcomes = await Promise.allSettled(
       [true, false, true, false, true].map((succeeds) =>
-        runtime.database.transaction(async (transaction) => {
+        runtime.database.transaction(async ({ db: transaction }) => {
           await advanceCounter(transaction, 'texts');
           if (!succeeds)
             await transaction
@@ -27,4 +27,34 @@ describeApi('transactions', (start) => {
     ]);
     expect(await readCounter(db, 'texts')).toBe(3);
   });
+
+  const counter = (db, name, value) =>
+    db.insertInto('counters').values({ name, value }).compile();
+
+  test('a write that is not waited for is seen by the next statement, and committed', async () => {
+    const { runtime, db } = await start();
+    const seen = await runtime.database.transaction(async ({ db, enqueue }) => {
+      enqueue(counter(db, 'texts', 7));
+      const texts = await readCounter(db, 'texts');
+      enqueue(counter(db, 'erasures', 8));
+      return texts;
+    });
+    expect([seen, await readCounter(db, 'erasures')]).toEqual([7, 8]);
+  });
+
+  test.for(['the commit', 'a read'])(
+    'when such a write fails just before %s, the transaction fails with its error and keeps nothing',
+    async (next) => {
+      const { runtime, db } = await start();
+      await expect(
+        runtime.database.transaction(async ({ db, enqueue }) => {
+          enqueue(counter(db, 'texts', 1));
+          enqueue(counter(db, 'texts', 2));
+          enqueue(counter(db, 'erasures', 3));
+          if (next === 'a read') await readCounter(db, 'texts');
+        }),
+      ).rejects.toThrow(/unique/i);
+      expect(await db.selectFrom('counters').selectAll().execute()).toEqual([]);
+    },
+  );
 });
