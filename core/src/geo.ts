@@ -86,3 +86,31 @@ export function boundsOverlap(cell: Bounds, area: Bounds): boolean {
 export function isInside({ lat, lng }: Position, area: Bounds): boolean {
   return boundsOverlap({ west: lng, south: lat, east: lng, north: lat }, area);
 }
+
+/** To the nearest point of an area that does not cross the date line. */
+export function distanceToAreaM(from: Position, area: Bounds): number {
+  const { west, south, east, north } = area;
+  const within = (lat: number): number => Math.min(north, Math.max(south, lat));
+  if (west <= from.lng && from.lng <= east)
+    return Math.abs(within(from.lat) - from.lat) * METRES_PER_DEGREE;
+
+  const degreesTo = (lng: number): number =>
+    Math.abs(wrapLongitude(lng - from.lng));
+  const lng = degreesTo(west) < degreesTo(east) ? west : east;
+  const toEdgeAt = (lat: number): number => distanceM(from, { lat, lng });
+  if (degreesTo(lng) >= 90) return Math.min(toEdgeAt(south), toEdgeAt(north));
+  // The shortest way to a meridian leans toward the pole.
+  const leaning = Math.atan(
+    Math.tan(radians(from.lat)) / Math.cos(radians(lng - from.lng)),
+  );
+  return toEdgeAt(within(leaning / radians(1)));
+}
+
+/** To the farthest point of such an area, which is the nearest from the other side of the world. */
+export function distanceToFarSideM(
+  { lat, lng }: Position,
+  area: Bounds,
+): number {
+  const opposite = { lat: -lat, lng: wrapLongitude(lng + 180) };
+  return 180 * METRES_PER_DEGREE - distanceToAreaM(opposite, area);
+}

@@ -1,12 +1,16 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import {
   bboxOf,
   boundsAround,
   distanceM,
+  distanceToAreaM,
+  distanceToFarSideM,
   nameMatches,
   nearestCity,
 } from '../src';
+import { SEEDED } from './support';
 
 test('the nearest city to a place in Deira is Dubai, and to London is Algiers', () => {
   expect(nearestCity({ lat: 25.26, lng: 55.3 }).id).toBe('dubai');
@@ -47,5 +51,45 @@ test.each([
 ])('searching on the device for %j', (query, found) => {
   expect(nameMatches({ ar: 'الإسكندرية', en: 'Alexandria' }, query)).toBe(
     found,
+  );
+});
+
+test('no point of an area is nearer or farther than the distances to it say, and some are about that far', () => {
+  const degrees = (most) =>
+    fc
+      .noBias(fc.integer({ min: -most * 100, max: most * 100 }))
+      .map((n) => n / 100);
+  const range = (most) =>
+    fc
+      .tuple(degrees(most), degrees(most))
+      .map((ends) => ends.sort((a, b) => a - b));
+  const STEPS = 40;
+  const across = (from, to) =>
+    Array.from(
+      { length: STEPS + 1 },
+      (_, step) => from + ((to - from) * step) / STEPS,
+    );
+
+  fc.assert(
+    fc.property(
+      fc.record({ lat: degrees(90), lng: degrees(180) }),
+      range(90),
+      range(180),
+      (from, [south, north], [west, east]) => {
+        const area = { west, south, east, north };
+        const distances = across(south, north).flatMap((lat) =>
+          across(west, east).map((lng) => distanceM(from, { lat, lng })),
+        );
+        const stepM = (111_200 * (north - south + east - west)) / STEPS;
+        for (const gapM of [
+          Math.min(...distances) - distanceToAreaM(from, area),
+          distanceToFarSideM(from, area) - Math.max(...distances),
+        ]) {
+          expect(gapM).toBeGreaterThan(-0.5);
+          expect(gapM).toBeLessThan(stepM / 2 + 0.5);
+        }
+      },
+    ),
+    SEEDED,
   );
 });

@@ -2,10 +2,10 @@ import { remembered, type Schedule, searchText } from '@venue-booking/core';
 import type { Insertable, Updateable } from 'kysely';
 
 import { advanceCounter } from './counters';
-import { locking } from './dialect-sql';
+import { isAmong, locking } from './dialect-sql';
 import { photoIdsOf } from './photos';
 import { servicesOf } from './services';
-import { rowStatement } from './statement';
+import { rowStatement, statement } from './statement';
 import type { Db, Row, Tables } from './tables';
 
 export type VenueRow = Row<'venues'>;
@@ -33,6 +33,14 @@ export function scheduleOf(
 
 export const findVenue = rowStatement((db, { id }: { id: string }) =>
   db.selectFrom('venues').selectAll().where('id', '=', id),
+);
+
+/** `ids` is a list in JSON. */
+export const venuesAmong = statement((db, { ids }: { ids: string }) =>
+  db
+    .selectFrom('venues')
+    .selectAll()
+    .where(isAmong(db, 'id', ids)),
 );
 
 /** Holds the venue until commit, and reads it afresh. Every change to its bookings, blocks or queue starts here. */
@@ -123,18 +131,4 @@ export async function* allVenues(db: Db): AsyncGenerator<VenueRow> {
     yield* batch;
     after = batch.at(-1)?.id;
   }
-}
-
-export function venuesRevisedAfter(
-  db: Db,
-  revision: number,
-  limit: number,
-): Promise<VenueRow[]> {
-  return db
-    .selectFrom('venues')
-    .selectAll()
-    .where('revision', '>', revision)
-    .orderBy('revision')
-    .limit(limit)
-    .execute();
 }

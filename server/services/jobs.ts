@@ -15,6 +15,12 @@ import { wipeErased } from './wiping';
 /** Every process runs every job, so each must be safe to run twice at once. True asks to be run again for the next batch. */
 type Job = (runtime: Runtime) => Promise<boolean | void>;
 
+/** Spares searches the work. On an idle server, it also notices a restore before new changes can hide it. */
+async function followVenues({ venueIndex }: Runtime): Promise<boolean> {
+  await venueIndex.catchUp();
+  return venueIndex.readAhead();
+}
+
 const JOBS: Job[] = [
   recordExpiries,
   sendReminders,
@@ -22,6 +28,7 @@ const JOBS: Job[] = [
   sendNudges,
   prune,
   wipeErased,
+  followVenues,
 ];
 
 const PAUSE = 5 * SECOND;

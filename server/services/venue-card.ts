@@ -5,7 +5,6 @@ import {
   type VenueSummary,
 } from '@venue-booking/core';
 
-import type { Listed } from '../models/venue-index/catalogue';
 import { scheduleOf, type VenueRow } from '../models/venues';
 import { isoOrNull } from './iso';
 import { venueListing } from './venue-views';
@@ -16,7 +15,7 @@ type Changing = Pick<VenueSummary, 'distanceM' | 'open' | 'openChangesAt'>;
 type Utf8Bytes = string;
 
 /** What is kept in memory of each active venue. */
-export interface VenueCard extends Listed, Schedule {
+export interface VenueCard extends Schedule {
   /** The fields of its summary that depend on neither the time nor the reader, as JSON without its braces. */
   lastingJson: Utf8Bytes;
 }
@@ -25,7 +24,7 @@ const fieldsOf = (object: object): string =>
   JSON.stringify(object).slice(1, -1);
 
 export function cardOf(venue: VenueRow): VenueCard {
-  const { id, fromPriceMinor: priceMinor, fromCurrency: currency } = venue;
+  const { fromPriceMinor: priceMinor, fromCurrency: currency } = venue;
   const { timeZone, hours, specialHours } = scheduleOf(venue);
   const lasting: Omit<VenueSummary, keyof Changing> = Object.assign(
     venueListing(venue),
@@ -35,7 +34,7 @@ export function cardOf(venue: VenueRow): VenueCard {
     },
   );
   const lastingJson = Buffer.from(fieldsOf(lasting)).toString('latin1');
-  return { id, timeZone, hours, specialHours, lastingJson };
+  return { timeZone, hours, specialHours, lastingJson };
 }
 
 export function summaryJson(

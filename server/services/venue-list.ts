@@ -22,8 +22,8 @@ export async function listVenues(
     pageRequest(query, 'asc'),
   );
   const { items, nextCursor } = pageOf(matches, query, ({ key }) => key);
-  const summaries = items.map(({ venue, key }) =>
-    summaryJson(venue, position && key, now),
+  const summaries = items.map(({ card, key }) =>
+    summaryJson(card, position && key, now),
   );
   return Buffer.from(
     `{"items":[${summaries.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`,

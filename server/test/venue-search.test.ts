@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { readCounter } from '../models/counters';
 import { type Api, describeApi } from './support/api';
 import { allPages } from './support/client';
 import { everyDay, riyadh, serviceInput } from './support/fixtures';
@@ -11,6 +12,25 @@ async function names(api: Api, query: object): Promise<string[]> {
 }
 
 const named = (en: string, ar = en) => ({ name: { ar, en } });
+
+/** Gives a function that puts the venues and their counter back as they are now. */
+async function backUpVenues({ db }: Api): Promise<() => Promise<void>> {
+  const venues = await db.selectFrom('venues').selectAll().execute();
+  const value = await readCounter(db, 'venues');
+  return async () => {
+    for (const venue of venues)
+      await db
+        .updateTable('venues')
+        .set(venue)
+        .where('id', '=', venue.id)
+        .execute();
+    await db
+      .updateTable('counters')
+      .set({ value })
+      .where('name', '=', 'venues')
+      .execute();
+  };
+}
 
 describeApi('finding venues', (start) => {
   test('search forgives spelling, order and the article, and covers services', async () => {
@@ -162,4 +182,37 @@ describeApi('finding venues', (start) => {
     await owner.patch('/business/venue', { paused: false }).expect(200);
     expect(await names(api, {})).toEqual(['Oasis']);
   });
+
+  test('a list is the same before and after its cards are read ahead', async () => {
+    const api = await start();
+    await api.venue(named('Palm'));
+    await api.venue(named('Oasis'));
+    const before = await allPages(api.guest, '/venues', { q: 'palm' });
+    await api.runJobs();
+    expect(await allPages(api.guest, '/venues', { q: 'palm' })).toEqual(before);
+    expect(await names(api, {})).toEqual(['Palm', 'Oasis']);
+  });
+
+  test.for([0, 1, 2, 3])(
+    'a database restored to an earlier state is followed, with %i changes since',
+    async (changes) => {
+      const api = await start();
+      const [palm, cedar, date] = [
+        await api.venue(named('Palm')),
+        await api.venue(named('Cedar')),
+        await api.venue(named('Date')),
+      ];
+      const restore = await backUpVenues(api);
+      await palm.owner.patch('/business/venue', { paused: true }).expect(200);
+      await date.owner.patch('/business/venue', named('Oasis')).expect(200);
+      expect(await names(api, {})).toEqual(['Cedar', 'Oasis']);
+
+      await restore();
+      for (let change = 0; change < changes; change++)
+        await cedar.owner
+          .patch('/business/venue', { address: `${change} Olaya St` })
+          .expect(200);
+      expect(await names(api, {})).toEqual(['Palm', 'Cedar', 'Date']);
+    },
+  );
 });

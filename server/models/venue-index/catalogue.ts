@@ -2,6 +2,7 @@ import {
   type Bounds,
   boundsOverlap,
   type Category,
+  distanceToFarSideM,
   distanceM,
   isInside,
   type Position,
@@ -30,7 +31,7 @@ export interface Search {
 }
 
 /** Its key is its distance in whole metres. */
-export interface Match<Venue> extends Keyset {
+interface Match<Venue> extends Keyset {
   venue: Venue;
 }
 
@@ -47,9 +48,8 @@ function precedes(a: Keyset, b: Keyset): boolean {
 /** Venues by place, category and name. Each has a numbered slot, so that a set of them is a set of bits. */
 export class Catalogue<Venue extends Listed> {
   readonly #venues: Venue[] = [];
-  // Plain numbers lie side by side in memory, which a search reads far faster than it does objects.
-  readonly #lats: number[] = [];
-  readonly #lngs: number[] = [];
+  /** Each slot's latitude and longitude. Plain numbers lie side by side in memory, which a search reads far faster than it does objects. */
+  readonly #degrees: number[] = [];
   readonly #slotById = new Map<string, number>();
   readonly #listed = new TypedFastBitSet();
   readonly #byCategory = new Map<Category, TypedFastBitSet>();
@@ -62,8 +62,8 @@ export class Catalogue<Venue extends Listed> {
     const slot = this.#slotById.get(venue.id) ?? this.#venues.length;
     this.#slotById.set(venue.id, slot);
     this.#venues[slot] = venue;
-    this.#lats[slot] = lat;
-    this.#lngs[slot] = lng;
+    this.#degrees[2 * slot] = lat;
+    this.#degrees[2 * slot + 1] = lng;
     this.#listed.add(slot);
     this.#inCategory(category).add(slot);
     this.#byWord.add(slot, searchText);
@@ -84,10 +84,7 @@ export class Catalogue<Venue extends Listed> {
     { origin, category, bounds, words }: Search,
     page: PageRequest,
   ): Match<Venue>[] {
-    const wanted = words.reduce(
-      (slots, word) => slots.new_intersection(this.#byWord.holding(word)),
-      category ? this.#inCategory(category) : this.#listed,
-    );
+    const wanted = this.#matching(words, category);
     const nearest: Match<Venue>[] = [];
     const reachM = (): number => nearest[page.limit - 1]?.key ?? Infinity;
 
@@ -112,16 +109,28 @@ export class Catalogue<Venue extends Listed> {
     else
       this.#byPlace.walk(origin, {
         visit,
-        enters: (cell, nearestM, farthestM) =>
-          nearestM - SLACK_M <= reachM() &&
-          farthestM + SLACK_M >= page.key &&
-          (!bounds || boundsOverlap(cell, bounds)),
+        enters: (area, awayM) =>
+          awayM - SLACK_M <= reachM() &&
+          (!bounds || boundsOverlap(area, bounds)) &&
+          (page.key <= 0 ||
+            distanceToFarSideM(origin, area) + SLACK_M >= page.key),
       });
     return nearest;
   }
 
+  #matching(words: string[], category?: Category): TypedFastBitSet {
+    const sets = words.map((word) => this.#byWord.holding(word));
+    if (category) sets.push(this.#inCategory(category));
+    return sets.length === 0
+      ? this.#listed
+      : sets.reduce((a, b) => a.new_intersection(b));
+  }
+
   #positionOf(slot: number): Position {
-    return { lat: this.#lats[slot] ?? NaN, lng: this.#lngs[slot] ?? NaN };
+    return {
+      lat: this.#degrees[2 * slot] ?? NaN,
+      lng: this.#degrees[2 * slot + 1] ?? NaN,
+    };
   }
 
   #inCategory(category: Category): TypedFastBitSet {

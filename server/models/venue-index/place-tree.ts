@@ -1,11 +1,12 @@
 import {
   type Bounds,
   centreOf,
-  distanceM,
+  distanceToAreaM,
+  isInside,
   type Position,
 } from '@venue-booking/core';
 
-const LEAF_SIZE = 32;
+const LEAF_SIZE = 64;
 
 /** Places closer together than about ten metres share a leaf, however many they are. */
 const SMALLEST_CELL_DEGREES = 0.0001;
@@ -13,16 +14,16 @@ const SMALLEST_CELL_DEGREES = 0.0001;
 const WORLD: Bounds = { west: -180, south: -90, east: 180, north: 90 };
 
 export interface Visitor {
-  /** Whether a cell could hold anything wanted, given the least and the most that its places can be from the origin. */
-  enters(cell: Bounds, nearestM: number, farthestM: number): boolean;
+  /** Whether an area, this far from the origin, could hold anything wanted. */
+  enters(area: Bounds, awayM: number): boolean;
   visit(slot: number): void;
 }
 
 /** A quadtree of numbered slots. */
 export class PlaceTree {
   readonly #centre: Position;
-  /** No place in this cell is farther from its centre. */
-  #radiusM = 0;
+  /** The part of the cell that has held places. */
+  #used: Bounds | undefined;
   #slots: number[] = [];
   #quarters: PlaceTree[] | undefined;
 
@@ -33,15 +34,17 @@ export class PlaceTree {
     this.#centre = centreOf(cell);
   }
 
-  add(slot: number, position = this.positionOf(slot)): void {
-    this.#radiusM = Math.max(this.#radiusM, distanceM(this.#centre, position));
+  /** True where the used part grew, so that those of the cells around it may have to. */
+  add(slot: number, position = this.positionOf(slot)): boolean {
     const quarter = this.#quarterAt(position);
-    if (quarter) return quarter.add(slot, position);
+    if (quarter)
+      return quarter.add(slot, position) && this.#stretchTo(position);
 
     this.#slots.push(slot);
     const { south, north } = this.cell;
     if (this.#slots.length > LEAF_SIZE && north - south > SMALLEST_CELL_DEGREES)
       this.#split();
+    return this.#stretchTo(position);
   }
 
   /** The slot must still be at the position where it was added. */
@@ -56,17 +59,37 @@ export class PlaceTree {
     for (const slot of this.#slots) visitor.visit(slot);
     if (!this.#quarters) return;
 
-    const byDistance = this.#quarters
-      .map((quarter) => ({
-        quarter,
-        awayM: distanceM(origin, quarter.#centre),
-      }))
-      .sort((a, b) => a.awayM - b.awayM);
-    for (const { quarter, awayM } of byDistance) {
-      const radiusM = quarter.#radiusM;
-      if (visitor.enters(quarter.cell, awayM - radiusM, awayM + radiusM))
-        quarter.walk(origin, visitor);
+    const byDistance = [];
+    for (const quarter of this.#quarters) {
+      const area = quarter.#used;
+      if (area)
+        byDistance.push({
+          quarter,
+          area,
+          awayM: distanceToAreaM(origin, area),
+        });
     }
+    byDistance.sort((a, b) => a.awayM - b.awayM);
+    for (const { quarter, area, awayM } of byDistance)
+      if (visitor.enters(area, awayM)) quarter.walk(origin, visitor);
+  }
+
+  #stretchTo(position: Position): boolean {
+    if (this.#used && isInside(position, this.#used)) return false;
+    const { lat, lng } = position;
+    const {
+      west = lng,
+      south = lat,
+      east = lng,
+      north = lat,
+    } = this.#used ?? {};
+    this.#used = {
+      west: Math.min(west, lng),
+      south: Math.min(south, lat),
+      east: Math.max(east, lng),
+      north: Math.max(north, lat),
+    };
+    return true;
   }
 
   #quarterAt({ lat, lng }: Position): PlaceTree | undefined {

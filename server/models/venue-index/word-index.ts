@@ -4,8 +4,8 @@ import { TypedFastBitSet } from 'typedfastbitset';
 const GRAM = 3;
 
 /** A fragment held this often, such as a single letter, is worth remembering. */
-const COMMON = 5000;
-const REMEMBERED = 500;
+const COMMON = 2000;
+const REMEMBERED = 1000;
 
 interface Word {
   text: string;
@@ -18,8 +18,10 @@ export class WordIndex {
   readonly #byGram = new Map<string, Word[]>();
   /** Kept true by `add` and `remove`. */
   readonly #common = new Map<string, TypedFastBitSet>();
+  #lastSlot = 0;
 
   add(slot: number, text: string): void {
+    this.#lastSlot = Math.max(this.#lastSlot, slot);
     for (const word of text.split(' '))
       if (!this.#words.get(word)?.slots.push(slot))
         this.#learn({ text: word, slots: [slot] });
@@ -41,10 +43,13 @@ export class WordIndex {
     const known = this.#common.get(fragment);
     if (known) return known;
 
-    const holders = new TypedFastBitSet();
+    // Made at its full size, as growing would take longer than filling it.
+    const holders = TypedFastBitSet.fromWords(
+      new Uint32Array(1 + this.#lastSlot / 32),
+    );
     let count = 0;
     for (const { text, slots } of this.#candidatesFor(fragment)) {
-      if (!text.includes(fragment)) continue;
+      if (fragment.length > GRAM && !text.includes(fragment)) continue;
       for (const slot of slots) holders.add(slot);
       count += slots.length;
     }
