@@ -3,6 +3,7 @@ import {
   CompiledQuery,
   type DatabaseConnection,
   Kysely,
+  type LimitNode,
   SqliteAdapter,
   type SqliteDatabase,
   SqliteDriver,
@@ -45,6 +46,15 @@ class WriteLockingDriver extends SqliteDriver {
 class AtomicMigrationAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
     return true;
+  }
+}
+
+/** SQLite plans for the value of a bare `limit ?`, and so would compile the statement again on every run. */
+class PlanKeepingCompiler extends SqliteQueryCompiler {
+  protected override visitLimit({ limit }: LimitNode): void {
+    this.append('limit cast(');
+    this.visitNode(limit);
+    this.append(' as integer)');
   }
 }
 
@@ -132,7 +142,7 @@ export function openSqlite(path: string): Database {
     dialect: {
       createDriver: () => new WriteLockingDriver(file, statements),
       createAdapter: () => new AtomicMigrationAdapter(),
-      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createQueryCompiler: () => new PlanKeepingCompiler(),
       createIntrospector: (kysely) => new SqliteIntrospector(kysely),
     },
   });
