@@ -3,12 +3,11 @@ import type { venueChange } from '@venue-booking/core/schemas';
 import type { InferOutput } from 'valibot';
 
 import { type Flag, flag } from '../models/tables';
-import { findVenue, updateVenue, type VenueRow } from '../models/venues';
+import { updateVenue, type VenueRow } from '../models/venues';
 import type { AsStaff, Context, Writing } from './context';
 import { readPhone } from './phones';
 import { followHours } from './queue-line';
-import { found } from './refusal';
-import { describeVenue } from './venues';
+import { describeVenue, workplace } from './venues';
 
 const flagIfGiven = (value?: boolean): Flag | undefined =>
   value === undefined ? undefined : flag(value);
@@ -27,8 +26,7 @@ async function ownedVenueView(
 export async function getOwnedVenue(
   context: Context & AsStaff,
 ): Promise<OwnedVenue> {
-  const venue = await findVenue(context.db, { id: context.user.venueId });
-  return ownedVenueView(context, found(venue));
+  return ownedVenueView(context, await workplace(context));
 }
 
 export async function changeVenue(

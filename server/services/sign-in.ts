@@ -52,7 +52,7 @@ const guessAllowances = ({ phoneHash, address }: Caller): Allowance[] => [
   { most: 100, window: HOUR, kinds: ['wrong_code'], by: { phoneHash } },
 ];
 
-async function requireRoom(
+async function requireWithin(
   { db, now }: Writing,
   allowances: Allowance[],
 ): Promise<void> {
@@ -75,7 +75,7 @@ export async function requestCode(
     // One send is counted at a time, so that simultaneous ones cannot slip past a limit together.
     await advanceCounter(writing.db, 'texts');
     const counting = { ...writing, now: runtime.clock() };
-    await requireRoom(
+    await requireWithin(
       counting,
       sendAllowances(caller, settings.SMS_DAILY_LIMIT),
     );
@@ -118,7 +118,7 @@ export async function verifyCode(
     const { db } = writing;
     const sent = await spendTry(db, caller.phoneHash);
     const now = runtime.clock();
-    await requireRoom({ ...writing, now }, guessAllowances(caller));
+    await requireWithin({ ...writing, now }, guessAllowances(caller));
     if (!sent || sent.tries > TRIES_PER_CODE || sent.expiresAt <= now)
       return null;
     if (sent.codeHash !== digest(phone + request.code)) {
