@@ -8,9 +8,23 @@ const ALIASES = {
     'moment-timezone/builds/moment-timezone-with-data-10-year-range',
 };
 
+// These have two builds, and are both imported and required. Metro would bundle and run both.
+const ALWAYS_IMPORTED = new Set([
+  '@reduxjs/toolkit',
+  'immer',
+  'make-plural',
+  'react-hook-form',
+  'redux',
+  'valibot',
+]);
+
 config.resolver.assetExts.push('woff2', 'wasm');
 config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(context, ALIASES[name] ?? name, platform);
+  context.resolveRequest(
+    ALWAYS_IMPORTED.has(name) ? { ...context, isESMImport: true } : context,
+    ALIASES[name] ?? name,
+    platform,
+  );
 
 // Each module runs when it is first used, and not all of them at start.
 config.transformer.getTransformOptions = async () => ({
