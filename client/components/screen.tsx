@@ -1,14 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
-import {
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-  use,
-  useEffect,
-} from 'react';
+import { type ReactElement, type ReactNode, type Ref, use } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   type ScrollView,
   type StyleProp,
   View,
@@ -18,8 +13,8 @@ import {
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useLanguage } from '@/hooks/use-language';
 import { useSafePadding } from '@/hooks/use-safe-padding';
-import { useWaitingCount } from '@/hooks/use-waiting-count';
 
+import { BrowserTitle } from './browser-title';
 import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
@@ -66,7 +61,7 @@ export function Screen({
   scrollRef,
   children,
 }: ScreenProps): ReactElement {
-  const { t, digits } = useLanguage();
+  const { t } = useLanguage();
   const navigation = use(NavigationContext);
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
   const safePadding = useSafePadding();
@@ -80,18 +75,11 @@ export function Screen({
   const handleBack = onBack === undefined ? usualBack : onBack;
   useHardwareBack(onBack);
 
-  const waiting = useWaitingCount();
-  const tabTitle =
-    waiting > 0
-      ? `(${digits(String(waiting))}) ${documentTitle}`
-      : documentTitle;
-  useEffect(
-    () => navigation?.setOptions({ title: tabTitle }),
-    [navigation, tabTitle],
-  );
-
   return (
     <View style={[styles.screen, safePadding, inTabs && styles.screenInTabs]}>
+      {Platform.OS === 'web' && navigation && (
+        <BrowserTitle title={documentTitle} />
+      )}
       {/* Android draws edge to edge, so it too leaves the keyboard to the app. */}
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <View style={handleBack && !hideTitle && styles.headerRule}>

@@ -16,7 +16,7 @@ const THEME = {
 };
 
 export function Navigation(): ReactElement {
-  const { t, direction } = useLanguage();
+  const { direction } = useLanguage();
   const store = useAppStore();
   const [resumeAt] = useState(
     () => store.getState().settings.resumeAt ?? undefined,
@@ -29,10 +29,7 @@ export function Navigation(): ReactElement {
       direction={direction}
       linking={links}
       initialState={resumeAt}
-      documentTitle={{
-        formatter: (options) =>
-          [options?.title, t('common.appName')].filter(Boolean).join(' · '),
-      }}
+      documentTitle={{ enabled: false }}
       onReady={() => resumeAt && store.dispatch(resumePointSet(null))}
     >
       <RootStack />
