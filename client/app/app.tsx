@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
-import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, startTransition, useEffect, useState } from 'react';
+import { Dimensions, StyleSheet } from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -10,10 +10,16 @@ import { Provider } from 'react-redux';
 import { GestureRoot } from '@/components/gesture-root';
 import { watchConnectivity } from '@/services/device/connectivity';
 import { crashReports } from '@/services/device/crash-reports';
-import { loadFonts } from '@/services/device/fonts';
-import { type AppStore, openStore } from '@/services/store/store';
+import type { AppStore } from '@/services/store/store';
 
+import { launch } from './launch';
 import { Shell } from './shell';
+
+/** A browser tells its insets only later, and nothing renders until there are some. */
+const NO_INSETS = {
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  frame: { x: 0, y: 0, ...Dimensions.get('window') },
+};
 
 void crashReports.start();
 void SplashScreen.preventAutoHideAsync();
@@ -23,9 +29,8 @@ export function App(): ReactElement | null {
   const [store, setStore] = useState<AppStore | null>(null);
 
   useEffect(() => {
-    // The system's fonts are better than a splash screen that never goes.
-    const fonts = loadFonts().catch(crashReports.record);
-    void Promise.all([openStore(), fonts]).then(([opened]) => setStore(opened));
+    // A transition renders in slices, between which the first answers can arrive.
+    void launch().then((opened) => startTransition(() => setStore(opened)));
   }, []);
 
   useEffect(() => {
@@ -37,7 +42,7 @@ export function App(): ReactElement | null {
   return (
     store && (
       <GestureRoot style={styles.app}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
           <Provider store={store}>
             <Shell />
           </Provider>

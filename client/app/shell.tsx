@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useLayoutEffect } from 'react';
+import { type ReactElement, useInsertionEffect } from 'react';
 
+import { AfterFirstFrame } from '@/components/after-first-frame';
 import { CrashBoundary } from '@/components/crash-boundary';
 import { DirectionRoot } from '@/components/direction-root';
 import { ToastHost } from '@/components/toast-host';
@@ -17,7 +18,8 @@ import { Navigation } from './navigation/navigation';
 export function Shell(): ReactElement {
   const language = useAppSelector(selectLanguage);
 
-  useLayoutEffect(
+  // Before any screen measures itself, or the page would be laid out twice.
+  useInsertionEffect(
     () => void setLayoutDirection(language.locale),
     [language.locale],
   );
@@ -30,8 +32,10 @@ export function Shell(): ReactElement {
           <SessionRenewal>
             <Navigation />
           </SessionRenewal>
-          <ToastHost />
-          <BackgroundWork />
+          <AfterFirstFrame>
+            <ToastHost />
+            <BackgroundWork />
+          </AfterFirstFrame>
         </CrashBoundary>
       </DirectionRoot>
     </LanguageContext>

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { FlatList, Linking, Platform, Share } from 'react-native';
 
-import { launch, press, setOnline, standIn } from './support/launch';
+import { coldStart, launch, press, setOnline, standIn } from './support/launch';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
@@ -133,4 +133,29 @@ test('a venue is called through the dialler and shared through the system’s sh
       ? { message: 'Palm Salon', url }
       : { title: 'Palm Salon', message: `Palm Salon\n${url}` },
   );
+});
+
+test('Home opens on the saved list while the server has yet to answer', async () => {
+  await standIn.registerVenue();
+  await launch();
+  await screen.findByText('Palm Salon');
+
+  let answer;
+  const held = new Promise((resolve) => (answer = resolve));
+  const { fetch } = globalThis;
+  const lists = [];
+  jest.spyOn(globalThis, 'fetch').mockImplementation(async (request, init) => {
+    if (new URL(request.url ?? request).pathname === '/api/venues') {
+      lists.push(request);
+      await held;
+    }
+    return fetch(request, init);
+  });
+  await coldStart(null, () => standIn.registerVenue(COAST_BARBER));
+  expect(await screen.findByText('Palm Salon')).toBeVisible();
+  expect(screen.queryByText('Coast Barber')).toBeNull();
+
+  answer();
+  expect(await screen.findByText('Coast Barber')).toBeVisible();
+  expect(lists).toHaveLength(1);
 });

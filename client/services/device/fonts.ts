@@ -31,7 +31,8 @@ const FAMILIES: Record<Locale, Record<FontWeight, keyof typeof FILES>> = {
   },
 };
 
-export function loadFonts(): Promise<void> {
+/** The files are on the phone, so both languages' load at once. */
+export function loadFonts(_locale: Locale): Promise<void> {
   return loadAsync({ ...FILES, ...Feather.font });
 }
 

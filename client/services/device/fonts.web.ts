@@ -12,33 +12,43 @@ import { type FontWeight, lineSpacing } from '@/theme';
 const WEIGHTS = { regular: '400', semibold: '600', bold: '700' } as const;
 const ARABIC_LETTERS = 'U+0600-06FF, U+0750-077F, U+FB50-FDFF, U+FE70-FEFC';
 
-/** Only declares the faces: the browser fetches each when some text first needs it. */
-export async function loadFonts(): Promise<void> {
-  const declare = (
-    family: string,
-    url: string,
-    descriptors: FontFaceDescriptors,
-  ): void =>
-    void document.fonts.add(
-      new FontFace(family, `url("${url}")`, {
-        display: 'swap',
-        ...descriptors,
-      }),
-    );
+function declare(
+  family: string,
+  url: string,
+  descriptors: FontFaceDescriptors,
+): FontFace {
+  const face = new FontFace(family, `url("${url}")`, {
+    display: 'swap',
+    ...descriptors,
+  });
+  document.fonts.add(face);
+  return face;
+}
 
-  // Asked for here, the icons draw with the first screen, and do not each render a second time.
-  Feather.loadFont().catch(() => undefined);
-  declare('Inter', interRegular, { weight: WEIGHTS.regular });
-  declare('Inter', interSemibold, { weight: WEIGHTS.semibold });
-  declare('Inter', interBold, { weight: WEIGHTS.bold });
-  declare('IBM Plex Sans Arabic', plexRegular, {
-    weight: WEIGHTS.regular,
+const latin = (url: string, weight: FontWeight): FontFace =>
+  declare('Inter', url, { weight: WEIGHTS[weight] });
+
+const arabic = (url: string, weight: FontWeight): FontFace =>
+  declare('IBM Plex Sans Arabic', url, {
+    weight: WEIGHTS[weight],
     unicodeRange: ARABIC_LETTERS,
   });
-  declare('IBM Plex Sans Arabic', plexSemibold, {
-    weight: WEIGHTS.semibold,
-    unicodeRange: ARABIC_LETTERS,
-  });
+
+/** Starts on the language's own faces, and waits for none. The browser fetches the rest when some text needs them. */
+export async function loadFonts(locale: Locale): Promise<void> {
+  const shared = [
+    latin(interRegular, 'regular'),
+    latin(interSemibold, 'semibold'),
+  ];
+  const own = {
+    en: [latin(interBold, 'bold')],
+    ar: [arabic(plexRegular, 'regular'), arabic(plexSemibold, 'semibold')],
+  };
+  // Fetched while the first screen renders, they spare it a second layout.
+  void Promise.allSettled([
+    ...[...shared, ...own[locale]].map((face) => face.load()),
+    Feather.loadFont(),
+  ]);
 }
 
 /** Lengths in rem follow the browser's text size, as text on a phone follows the phone's. */

@@ -10,7 +10,9 @@ import type { Catalogue, Translate } from '@/locales/types';
 export function translatorFor<Keys>(
   strings: Record<Locale, object>,
 ): (locale: Locale) => Translate<Keys> {
-  const i18n = new I18n(strings);
+  const i18n = new I18n();
+  // The constructor would copy every string.
+  i18n.translations = strings;
   i18n.pluralization.register('ar', (_i18n, count) => [
     arabicPluralForm(count),
   ]);

@@ -32,6 +32,8 @@ import { NoVenues } from './no-venues';
 import { VenueCard } from './venue-card';
 
 const CARD_HEIGHT = 144;
+/** About a screenful. More would keep a slow phone from answering a tap. */
+const CARDS_AT_A_TIME = 4;
 
 interface VenueListProps {
   filters: VenueFilters;
@@ -44,7 +46,7 @@ const renderVenue = ({ item }: { item: VenueSummary }): ReactElement => (
   <VenueCard venue={item} />
 );
 
-/** The endless list, nearest first. Without the server, it is the last one that was saved. */
+/** The endless list, nearest first. Until the server answers, it is the last one that was saved. */
 export function VenueList({
   filters,
   onFiltersChange,
@@ -62,7 +64,9 @@ export function VenueList({
   const { q, category } = filters;
   const failed = query.isError && !query.isFetching;
   const usingSaved =
-    !query.currentData && (query.isError || !online) && saved.length > 0;
+    !query.currentData &&
+    (query.isLoading || query.isError || !online) &&
+    saved.length > 0;
   // The last results stay up while the next letter's are on their way.
   const fetched = query.isError ? query.currentData : query.data;
   const venues = useMemo(
@@ -94,7 +98,8 @@ export function VenueList({
       contentContainerStyle={[contentStyle(), styles.content]}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      initialNumToRender={6}
+      initialNumToRender={CARDS_AT_A_TIME}
+      maxToRenderPerBatch={CARDS_AT_A_TIME}
       refreshing={pulled}
       onRefresh={handleRefresh}
       onEndReachedThreshold={2}
