@@ -13,12 +13,13 @@ import { brotliCompress, gzip } from 'node:zlib';
 
 import { expo } from './expo';
 import { writeServiceWorker } from './service-worker';
+import { splitFirstLoad } from './split-first-load';
 
 const OUTPUT = resolve('dist/web');
 const FINGERPRINT = resolve('dist/web.fingerprint');
 const NOT_SOURCE =
   /^(node_modules|test|dist|ios|android|\..+|.+\.tsbuildinfo)$/;
-const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|wasm)$/;
+const COMPRESSIBLE = /\.(js|css|html|json|svg|ico|ttf|wasm)$/;
 
 function filesIn(folder: string, skipped = /^$/): string[] {
   return readdirSync(folder, { withFileTypes: true })
@@ -39,6 +40,7 @@ function fingerprintSources(): string {
     'package-lock.json',
     'scripts/build-web.ts',
     'scripts/service-worker.ts',
+    'scripts/split-first-load.ts',
   ]) {
     hash.update(path).update(readFileSync(path));
   }
@@ -64,6 +66,7 @@ if (!upToDate) {
   await expo(['export', '--platform', 'web', '--output-dir', staging], {
     EXPO_PUBLIC_API_URL: '',
   });
+  splitFirstLoad(staging);
   await writeServiceWorker(staging);
   await Promise.all(
     filesIn(staging)
