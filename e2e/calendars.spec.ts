@@ -42,6 +42,30 @@ const WORDS = {
 };
 
 for (const [locale, words] of Object.entries(WORDS)) {
+  test(`the date strip draws its days as it is scrolled, up to the last one, in ${locale}`, async ({
+    open,
+    standIn,
+  }) => {
+    const { venue } = await standIn.registerVenue();
+    const page = await open(formPath(venue), {
+      as: await standIn.signIn(),
+      locale,
+    });
+    const days = page.getByRole('radio', { name: /2027/ });
+    await expect(days).toHaveCount(14);
+
+    // A keyboard, like a screen reader, scrolls by moving on.
+    await days.last().focus();
+    await expect(days).toHaveCount(28);
+
+    await days.nth(13).hover();
+    await page.mouse.wheel(locale === 'ar' ? -10_000 : 10_000, 0);
+    const lastDay = page.getByRole('radio', { name: words.lastDay });
+    await expect(lastDay).toBeInViewport();
+    await lastDay.click();
+    await expect(lastDay).toBeChecked();
+  });
+
   test(`someone told "come on 15 Sha’ban" finds it without converting, in ${locale}`, async ({
     open,
     standIn,
@@ -132,6 +156,7 @@ test('with Arabic-Indic digits, no Latin digit is shown and none but Latin ones 
     arabicDigits: true,
   });
   const slotsAsked = page.waitForRequest(/slots\?.*date=2027-01-20/);
+  await page.getByRole('radio', { name: ' ١٩ يناير' }).scrollIntoViewIfNeeded();
   await page.getByRole('radio', { name: ' ٢٠ يناير' }).click();
   await slotsAsked;
   await page.getByRole('radio').filter({ hasText: '١٧:٠٠' }).click();

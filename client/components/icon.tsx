@@ -1,6 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { Category } from '@venue-booking/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '@/hooks/use-language';
@@ -29,7 +29,7 @@ interface IconProps {
 }
 
 /** Decoration only: whatever holds the icon carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   color = colors.muted,
@@ -44,7 +44,7 @@ export function Icon({
       <Feather name={name} size={size} color={color} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   mirrored: { transform: [{ scaleX: -1 }] },

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/theme';
@@ -7,7 +7,7 @@ import { Row } from './layout';
 import { Text } from './text';
 
 /** A label at the start of a line and its value at the end. */
-export function SummaryRow({
+export const SummaryRow = memo(function SummaryRow({
   label,
   children,
 }: {
@@ -28,7 +28,7 @@ export function SummaryRow({
       </View>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   value: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },

@@ -1,5 +1,5 @@
 import type { Locale } from '@venue-booking/core';
-import { Children, type ReactElement } from 'react';
+import { Children, memo, type ReactElement } from 'react';
 import {
   Text as NativeText,
   Platform,
@@ -52,7 +52,7 @@ const typeStyle = styleFrom(
 );
 
 /** All text goes through here, for its font, its direction and the reader's choice of digits. */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   weight,
   color,
@@ -92,4 +92,4 @@ export function Text({
           )}
     </NativeText>
   );
-}
+});

@@ -4,6 +4,8 @@ import { notificationAsync } from 'expo-haptics';
 import { Linking } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
+import { ar } from '@/locales/ar';
+import { en } from '@/locales/en';
 import { navigationRef } from '@/services/navigation';
 
 import { confirmedBooking } from '../../e2e/support/scenes';
@@ -63,6 +65,30 @@ test('a first request saves the name, is felt, and leaves the form out of the ba
     },
   ]);
 });
+
+test.each([
+  ['en', en.calendar.chooseDate, 1],
+  ['ar', ar.calendar.chooseDate, -1],
+])(
+  'the date strip draws further days as it is scrolled, in %s',
+  async (locale, label, way) => {
+    const { venue } = await standIn.registerVenue();
+    await launch(formPath(venue), { as: await standIn.signIn(), locale });
+    const strip = await screen.findByLabelText(label);
+    const days = () => screen.getAllByRole('radio', { name: /2027/ });
+    const [view, tile] = [400, 80];
+    fireEvent(strip, 'layout', { nativeEvent: { layout: { width: view } } });
+    fireEvent(strip, 'contentSizeChange', 91 * tile, 100);
+    expect(days()).toHaveLength(14);
+
+    // A phone counts from the left edge, where Arabic has its last day.
+    const start = way > 0 ? 0 : 91 * tile - view;
+    fireEvent.scroll(strip, {
+      nativeEvent: { contentOffset: { x: start + way * 20 * tile, y: 0 } },
+    });
+    expect(days()).toHaveLength(35);
+  },
+);
 
 test('after the day’s last time, the next person gets the first time of the next free day', async () => {
   const { venue } = await standIn.registerVenue({

@@ -2,7 +2,6 @@ import type { LocalDate } from '@venue-booking/core';
 import {
   memo,
   type ReactElement,
-  useDeferredValue,
   useEffect,
   useEffectEvent,
   useRef,
@@ -26,16 +25,20 @@ interface DateStripProps {
   onVisibleChange?(from: LocalDate, to: LocalDate): void;
 }
 
-/** More than a phone shows at once. The rest are drawn after the page is up. */
-const DRAWN_FIRST = 8;
+const CELL_WIDTH = 82;
+/** Tiles are drawn a week at a time, a week ahead of the scroll, as every drawn tile slows each tap. */
+const WEEK = 7;
+
+const drawnFor = (lastInView: number): number =>
+  (Math.ceil(lastInView / WEEK) + 1) * WEEK;
 
 const Cell = memo(function Cell({
-  drawn,
+  among,
   ...tile
-}: DateTileProps & { drawn: boolean }): ReactElement {
+}: DateTileProps & { among: number }): ReactElement {
   return (
-    <View style={[styles.cell, { width: textLength(82) }]}>
-      {drawn && <DateTile {...tile} />}
+    <View style={[styles.cell, { width: `${100 / among}%` }]}>
+      <DateTile {...tile} />
     </View>
   );
 });
@@ -52,7 +55,9 @@ export function DateStrip({
   const scrolled = useRef(0);
   const [viewWidth, setViewWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
-  const drawn = useDeferredValue(Infinity, DRAWN_FIRST);
+  const [scrolledInto, setScrolledInto] = useState(0);
+  const chosen = days.findIndex(({ date }) => date === value);
+  const drawn = Math.max(scrolledInto, drawnFor(chosen + 1));
   const step = contentWidth / days.length;
   const range = Math.max(0, contentWidth - viewWidth);
 
@@ -65,6 +70,8 @@ export function DateStrip({
 
   function handleScrolledTo(distance: number): void {
     scrolled.current = distance;
+    const reached = drawnFor((distance + viewWidth) / step);
+    if (reached > scrolledInto) setScrolledInto(reached);
     const dateAt = (length: number): LocalDate | undefined =>
       days[Math.min(days.length - 1, Math.max(0, Math.floor(length / step)))]
         ?.date;
@@ -76,7 +83,7 @@ export function DateStrip({
   }
 
   const revealChosen = useEffectEvent(() => {
-    const tileStart = days.findIndex(({ date }) => date === value) * step;
+    const tileStart = chosen * step;
     const inView =
       scrolled.current <= tileStart &&
       tileStart + step <= scrolled.current + viewWidth;
@@ -104,18 +111,22 @@ export function DateStrip({
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={50}
       style={styles.strip}
-      contentContainerStyle={styles.tiles}
+      // As wide as all the days, drawn or not.
+      contentContainerStyle={[
+        styles.tiles,
+        { width: textLength(days.length * CELL_WIDTH) },
+      ]}
       onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width)}
       onContentSizeChange={setContentWidth}
       onScroll={({ nativeEvent }) =>
         handleScrolledTo(flip(nativeEvent.contentOffset.x))
       }
     >
-      {days.map((day, index) => (
+      {days.slice(0, drawn).map((day) => (
         <Cell
           key={day.date}
           {...day}
-          drawn={index < drawn || day.date === value}
+          among={days.length}
           selected={day.date === value}
           onPress={onChange}
         />
@@ -127,5 +138,5 @@ export function DateStrip({
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -space.xs },
   tiles: { flexGrow: 1, paddingVertical: space.sm },
-  cell: { flexGrow: 1, paddingHorizontal: space.xs },
+  cell: { paddingHorizontal: space.xs },
 });

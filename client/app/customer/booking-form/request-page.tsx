@@ -14,9 +14,7 @@ import { Button } from '@/components/button';
 import { FormFailure, FormTextField } from '@/components/form-fields';
 import { Stack } from '@/components/layout';
 import { LeaveGuard } from '@/components/leave-guard';
-import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
 import { useLanguage } from '@/hooks/use-language';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useUser } from '@/hooks/use-session';
@@ -26,19 +24,16 @@ import { failureOf } from '@/services/api/failure';
 import { tapFeedback } from '@/services/device/haptics';
 import type { Screens } from '@/services/navigation';
 import { hideToast, showToast } from '@/services/toast';
-import { colors } from '@/theme';
 
-import { ServiceHeading } from '../bookings/service-heading';
-import { PersonField } from './person-field';
 import type { Prefill } from './prefill';
 import {
   requestForm,
   type RequestInput,
   type RequestValues,
 } from './request-form';
+import { RequestHead } from './request-head';
 import { RequestsInTheWay } from './requests-in-the-way';
 import { ChoiceLine, Summary } from './summary';
-import { TableFields } from './table-fields';
 import { TimeSection } from './time-section';
 import { useScrollTo } from './use-scroll-to';
 import { useSendRequest } from './use-send-request';
@@ -57,7 +52,7 @@ export function RequestPage({
   family,
   prefill,
 }: RequestPageProps): ReactElement {
-  const { t, duration, failure: explain } = useLanguage();
+  const { t, failure: explain } = useLanguage();
   const navigation = useNavigation<NativeStackNavigationProp<Screens>>();
   const { scrollRef, contentRef, timesRef, scrollTo } = useScrollTo();
 
@@ -143,24 +138,14 @@ export function RequestPage({
     >
       <Stack ref={contentRef} gap="xl">
         {overLimit && <RequestsInTheWay refusal={overLimit} />}
-        <ServiceHeading venue={venue} service={service}>
-          <Text color={colors.muted}>{duration(service.durationMin)}</Text>
-        </ServiceHeading>
-        {replacesOffer && (
-          <Notice tone="indigo" message={t('bookingForm.offerStays')} />
-        )}
-        {asksName && (
-          <FormTextField
-            control={control}
-            name="displayName"
-            label={t('bookingForm.yourName')}
-            hint={t('bookingForm.yourNameHint')}
-            autoComplete="name"
-            autoCapitalize="words"
-          />
-        )}
-        <PersonField control={control} family={family} />
-        {venue.category === 'restaurant' && <TableFields control={control} />}
+        <RequestHead
+          venue={venue}
+          service={service}
+          family={family}
+          control={control}
+          asksName={asksName}
+          answersOffer={Boolean(replacesOffer)}
+        />
         <View ref={timesRef} collapsable={false}>
           <TimeSection time={time} missing={formState.isSubmitted} />
         </View>

@@ -19,7 +19,7 @@ export function TableFields({
 }: {
   control: RequestControl;
 }): ReactElement {
-  const { t, digits } = useLanguage();
+  const { t } = useLanguage();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -51,7 +51,7 @@ export function TableFields({
               inputMode="numeric"
               selectTextOnFocus
               invalid={Boolean(error)}
-              value={digits(String(value))}
+              value={String(value)}
               style={styles.size}
               onChangeText={onChange}
               onBlur={onBlur}

@@ -28,6 +28,8 @@ interface Choice {
 }
 
 const DAYS_FETCHED_AHEAD = 4;
+/** Lets the tap be drawn first. */
+const FETCH_AHEAD_AFTER_MS = 100;
 
 function firstChoice(opening: Opening | undefined, timeZone: string): Choice {
   if (!opening) return {};
@@ -54,11 +56,15 @@ function useDaysAhead(
   useEffect(() => {
     const open = days?.filter((day) => day.open || day.date === date) ?? [];
     const chosen = open.findIndex((day) => day.date === date);
-    for (const day of open.slice(
+    const around = open.slice(
       Math.max(0, chosen - 1),
       chosen + 1 + DAYS_FETCHED_AHEAD,
-    ))
-      prefetch({ venueId, serviceId, date: day.date });
+    );
+    const timer = setTimeout(() => {
+      for (const day of around)
+        prefetch({ venueId, serviceId, date: day.date });
+    }, FETCH_AHEAD_AFTER_MS);
+    return () => clearTimeout(timer);
   }, [prefetch, venueId, serviceId, days, date]);
 }
 
