@@ -37,6 +37,20 @@ test('a held number shows in My bookings, and can be given up', async () => {
   expect(await noura.get('/me/queue')).toEqual({ items: [] });
 });
 
+test('a number whose reply was lost can be given up, and another taken at once', async () => {
+  const { venue } = await standIn.registerVenue({ acceptsQueue: true });
+  const noura = await standIn.signIn();
+  await standIn.fault('POST', `/api/queue/${venue.id}/take`, 'drop-reply');
+  await launch(`/venues/${venue.id}/queue`, { as: noura });
+
+  await press('Take number');
+  await press('Leave');
+  await press('Leave the queue');
+  await press('Take number');
+  await screen.findByRole('button', { name: 'Leave' });
+  expect((await noura.get(`/queue/${venue.id}`)).mine.number).toBe(2);
+});
+
 test('the wait before trying the hub again doubles up to half a minute, and is spread out', () => {
   const seconds = (random) =>
     [0, 1, 2, 3, 4, 5, 10_000].map(

@@ -12,7 +12,7 @@ import { sessionExpired, type SessionState } from '@/services/store/session';
 
 import { serverUrl } from './address';
 import { type Failure, failureOf, isInconclusive } from './failure';
-import { idempotencyKeyFor, settle } from './idempotency';
+import { beginWrite } from './idempotency';
 
 const send = fetchBaseQuery({
   baseUrl: serverUrl('/api'),
@@ -37,11 +37,11 @@ export const baseQuery: BaseQueryFn<
   const currentToken = (): string | null =>
     (context.getState() as SessionState).token;
   const token = currentToken();
-  const write = token && request.method ? JSON.stringify(request) : null;
+  const write = token && request.method ? beginWrite(request) : null;
 
   const headers = {
     Authorization: token ? `Bearer ${token}` : undefined,
-    'Idempotency-Key': write ? idempotencyKeyFor(write) : undefined,
+    'Idempotency-Key': write?.key,
   };
   const { data, error, meta } = await send(
     { ...request, headers },
@@ -53,7 +53,8 @@ export const baseQuery: BaseQueryFn<
   if (serverTime) correctClock(Date.parse(serverTime));
 
   const failure = error && failureFrom(error, meta?.request);
-  if (write && !(failure && isInconclusive(failure))) settle(write);
+  if (!failure) write?.succeeded();
+  else if (!isInconclusive(failure)) write?.refused();
   if (failure?.code === 'unreachable') void NetInfo.refresh();
   // A late answer to an old token says nothing about the present one.
   if (failure?.code === 'unauthorized' && token === currentToken())
