@@ -1,4 +1,5 @@
 import { button, field, tab } from './support/controls';
+import { deviceStorage } from './support/customer';
 import { expect, signInOnScreen, test } from './support/journey';
 import { acceptRequest } from './support/staff';
 import {
@@ -151,6 +152,30 @@ test('the draft survives reloads and a 401, photos included', async ({
   const { hours, photos } = await owner.get('/business/venue');
   expect(hours.map(({ day }) => day)).toEqual([0, 2, 3, 4, 5, 6]);
   expect(photos).toHaveLength(2);
+});
+
+test('the draft outlives its tab, though another was opened before it', async ({
+  open,
+  standIn,
+}) => {
+  const other = await open('/profile', { as: await standIn.signIn() });
+  await expect(button(other, 'Sign out')).toBeVisible();
+  // Playwright gives every tab the focus at once.
+  await other.evaluate(() => void (document.hasFocus = () => false));
+  const page = await other.context().newPage();
+  await page.goto('/business');
+  await button(page, 'Register your venue').click();
+  await fillDetails(page);
+  await field(page, 'Name in English').pressSequentially('The ');
+  const typed = await field(page, 'Name in English').inputValue();
+  await expect.poll(() => deviceStorage(other)).toContain(typed);
+  await page.close();
+
+  await other.getByRole('radio', { name: 'العربية' }).click();
+  await other.getByRole('radio', { name: 'English' }).click();
+  await expect.poll(() => deviceStorage(other)).toMatch(/locale\W+en/);
+  await other.goto('/business');
+  await expect(field(other, 'Name in English')).toHaveValue(typed);
 });
 
 test('a reload while the first photos upload loses none and doubles none', async ({

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore } from '@reduxjs/toolkit';
 import { AppState, Platform } from 'react-native';
 import {
-  getStoredState,
   type PersistConfig,
   persistReducer,
   persistStore,
@@ -10,9 +9,9 @@ import {
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import { api } from '@/services/api/api';
-import { reloadApp } from '@/services/device/layout-direction';
 import { tokenVault } from '@/services/device/token-vault';
 
+import { followOtherTabs } from './other-tabs';
 import { PERSISTED, rootReducer, type RootState } from './reducer';
 import { sessionEffects } from './session-effects';
 import { selectUser, tokenReceived } from './session';
@@ -45,15 +44,6 @@ export type AppStore = ReturnType<typeof createStore> & {
   flush(): Promise<unknown>;
 };
 
-/** A browser's tabs share their storage. One that kept the last person would write them back over the next. */
-function followOtherTabs(getState: () => RootState): void {
-  addEventListener('storage', async () => {
-    const stored = (await getStoredState(PERSISTENCE)) as RootState | undefined;
-    if (stored && selectUser(stored)?.id !== selectUser(getState())?.id)
-      await reloadApp();
-  });
-}
-
 /** The store, holding what the device remembered. */
 export async function openStore(): Promise<AppStore> {
   const store = createStore();
@@ -72,7 +62,7 @@ export async function openStore(): Promise<AppStore> {
 
   // Writing is spread over timers, which a closing page or a suspended app never runs.
   AppState.addEventListener('change', () => void persistor.flush());
-  if (Platform.OS === 'web') followOtherTabs(store.getState);
+  if (Platform.OS === 'web') followOtherTabs(store, PERSISTENCE);
 
   return { ...store, flush: persistor.flush };
 }

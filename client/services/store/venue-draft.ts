@@ -22,6 +22,9 @@ export interface VenueDraft extends DraftForms {
 }
 
 export const draftChanged = createAction<VenueDraft>('venueDraft/changed');
+export const draftAdopted = createAction<VenueDraft | null>(
+  'venueDraft/adopted',
+);
 export const draftFinished = createAction('venueDraft/finished');
 
 export const venueDraftReducer = createReducer<VenueDraft | null>(
@@ -29,6 +32,7 @@ export const venueDraftReducer = createReducer<VenueDraft | null>(
   (builder) =>
     builder
       .addCase(draftChanged, (draft, { payload }) => ({ ...draft, ...payload }))
+      .addCase(draftAdopted, (_draft, { payload }) => payload)
       .addCase(draftFinished, () => null),
 );
 
